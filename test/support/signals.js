@@ -1,0 +1,32 @@
+// Making and measuring sound in tests.
+
+export function sine(hz, frames, sampleRate, { level = 0.3, phase = 0 } = {}) {
+  return new Float32Array(frames).map(
+    (_, i) => level * Math.sin(phase + (2 * Math.PI * hz * i) / sampleRate),
+  );
+}
+
+export const toDb = (amplitude) => 20 * Math.log10(amplitude);
+
+export const peakOf = (samples) => samples.reduce((peak, sample) => Math.max(peak, Math.abs(sample)), 0);
+
+export const rmsOf = (samples) =>
+  Math.sqrt(samples.reduce((sum, sample) => sum + sample * sample, 0) / samples.length);
+
+/** The largest jump between neighbouring samples, which is where a click shows. */
+export const largestStep = (samples) =>
+  samples.reduce((step, sample, i) => (i ? Math.max(step, Math.abs(sample - samples[i - 1])) : 0), 0);
+
+export function readCircle(circle, from, frames) {
+  const samples = new Float32Array(frames);
+  circle.read(samples, from);
+  return samples;
+}
+
+/** The result of sliced work, without the pauses. */
+export function finish(work) {
+  for (;;) {
+    const { done, value } = work.next();
+    if (done) return value;
+  }
+}
