@@ -1,0 +1,50 @@
+// Halves and doubles the sample rate with a 13th-order elliptic half-band filter (flat to 0.22 of
+// the higher rate, 85 dB down from 0.28), as two chains of all-passes: three multiplies a sample.
+// Halving runs backward in time and doubling forward, so their delays cancel at every frequency.
+
+const EVEN_CHAIN = [0.054506404, 0.384525375, 0.749927401];
+const ODD_CHAIN = [0.197718763, 0.574682869, 0.914782169];
+
+/** Returns a filter that adds `count` samples into `output` and carries on where it left off. */
+function allPassChain(coefficients) {
+  // Rounding the state to 32 bits lets it die away fully. Denormal doubles are very slow.
+  const state = new Float32Array(4);
+  return (count, input, from, inputStep, output, to, outputStep) => {
+    const [a, b, c] = coefficients;
+    let [sample, first, second, third] = state;
+    for (const end = to + count * outputStep; to !== end; from += inputStep, to += outputStep) {
+      const next = input[from];
+      const nextFirst = sample + a * (next - first);
+      const nextSecond = first + b * (nextFirst - second);
+      third = second + c * (nextSecond - third);
+      output[to] += third;
+      sample = next;
+      first = nextFirst;
+      second = nextSecond;
+    }
+    state.set([sample, first, second, third]);
+  };
+}
+
+/** Half as many samples, at twice the level. The last 64 or so are the filter settling. */
+export function halve(samples) {
+  const count = samples.length / 2;
+  const halved = new Float32Array(count);
+  allPassChain(EVEN_CHAIN)(count, samples, samples.length - 2, -2, halved, count - 1, -1);
+  allPassChain(ODD_CHAIN)(count, samples, samples.length - 1, -2, halved, count - 1, -1);
+  return halved;
+}
+
+/** Returns a function that doubles the rate of consecutive blocks `times` times, adding into `out`. */
+export function createDoubler(times) {
+  if (times === 0) return (samples, out) => samples.forEach((sample, i) => (out[i] += sample));
+
+  const [even, odd] = [allPassChain(EVEN_CHAIN), allPassChain(ODD_CHAIN)];
+  const doubleFurther = times > 1 && createDoubler(times - 1);
+  return (samples, out) => {
+    const doubled = doubleFurther ? new Float32Array(2 * samples.length) : out;
+    even(samples.length, samples, 0, 1, doubled, 0, 2);
+    odd(samples.length, samples, 0, 1, doubled, 1, 2);
+    if (doubleFurther) doubleFurther(doubled, out);
+  };
+}

@@ -1,0 +1,72 @@
+// The pitch-preserving slowdown. docs/slowdown.md describes its stages.
+
+import { circleOf, eachArc } from '../circle.js';
+import { msToFrames } from '../frames.js';
+import { findSpanEdge } from './notes.js';
+import { renderSpan } from './span.js';
+
+// 12 MB, or about a minute. A slowed lap that fits is rendered once.
+const MOST_FRAMES_KEPT = 3e6;
+// Rendering through a gap this short is about as quick as starting afresh, and leaves no joint.
+const SHORT_GAP_MS = 250;
+
+/** The circle at `speed` (up to 1) and at its own pitch. Frame f is the music at frame f × speed. */
+export function slowDown(circle, { sampleRate, speed }) {
+  const length = Math.round(circle.length / speed);
+  const shortGap = msToFrames(SHORT_GAP_MS, sampleRate);
+  const capacity = Math.min(length, MOST_FRAMES_KEPT);
+  let kept = null;
+  // The source frame at which every lap's span starts: the seam, or the pick that straddles it.
+  let seam = null;
+  // The unbroken rendering under way, from `first` to `end`. Its whole laps begin at `lapStart`.
+  let run = null;
+
+  function* renderLaps(leadIn) {
+    if (leadIn) yield* renderSpan(circle, { sampleRate, to: seam + circle.length, ...leadIn });
+    for (;;)
+      yield* renderSpan(circle, { sampleRate, from: seam, to: seam + circle.length, outFrames: length });
+  }
+
+  function* startRun(frame) {
+    kept ??= new Float32Array(capacity);
+    seam ??= yield* findSpanEdge(circle, sampleRate, 0);
+    const outSeam = Math.round(seam / speed);
+    const lapStart = outSeam + length * Math.floor((frame - outSeam) / length);
+    const into = Math.min(frame - lapStart, length - shortGap);
+    if (into < shortGap) return { first: lapStart, end: lapStart, lapStart, pieces: renderLaps() };
+
+    const from = yield* findSpanEdge(circle, sampleRate, seam + Math.floor(into * speed));
+    const first = lapStart + Math.round((from - seam) / speed);
+    const pieces = renderLaps({ from, outFrames: lapStart + length - first });
+    return { first, end: first, lapStart: lapStart + length, pieces };
+  }
+
+  const holdsWholeLap = () => run !== null && capacity === length && run.end >= run.lapStart + length;
+  const canReach = (frame) =>
+    run !== null && frame >= Math.max(run.first, run.end - capacity) && frame <= run.end + shortGap;
+
+  /** Works until `frame` is among those kept. */
+  function* prepare(frame) {
+    while (!holdsWholeLap()) {
+      if (!canReach(frame)) run = yield* startRun(frame);
+      if (frame < run.end) return;
+      const piece = run.pieces.next().value;
+      eachArc(capacity, run.end, piece.length, (start, end, done) =>
+        kept.set(piece.subarray(done, done + end - start), start),
+      );
+      run.end += piece.length;
+      yield;
+    }
+  }
+
+  function read(out, from) {
+    for (let done = 0; done < out.length;) {
+      Array.from(prepare(from + done));
+      const part = out.subarray(done, holdsWholeLap() ? out.length : run.end - from);
+      circleOf(kept).read(part, from + done);
+      done += part.length;
+    }
+  }
+
+  return { length, read, prepare };
+}
