@@ -1,0 +1,57 @@
+import { msToFrames } from '../frames.js';
+import { findOnsets } from '../onsets.js';
+import { standardise, sumOf } from './statistics.js';
+
+// Onsets are most of the work, so a long take is heard in stretches from its start to its end.
+const STRETCHES = 14;
+const STRETCH_MS = 4000;
+// An onset this near the seam may be nothing but the seam.
+const SEAM_MS = 15;
+// A whole cycle of a bass's low B.
+const LOUDNESS_MS = 40;
+const LOUDNESS_STRIDE = 4;
+const SILENT_ENERGY = 1e-12;
+
+function stretchesOf(length, sampleRate) {
+  const [seam, frames] = [msToFrames(SEAM_MS, sampleRate), msToFrames(STRETCH_MS, sampleRate)];
+  const span = length - 2 * seam;
+  if (span <= STRETCHES * frames) return [{ from: seam, to: seam + span }];
+  return Array.from({ length: STRETCHES }, (_, index) => {
+    const from = seam + Math.round((index * (span - frames)) / (STRETCHES - 1));
+    return { from, to: from + frames };
+  });
+}
+
+function levelOf(samples) {
+  let energy = SILENT_ENERGY;
+  for (let i = 0; i < samples.length; i += LOUDNESS_STRIDE) energy += samples[i] * samples[i];
+  return 10 * Math.log10(energy);
+}
+
+/**
+ * Every sound that begins in the take. `at` and its uncertainty `blur` are in seconds, `level` is
+ * in dB, and `clarity` is the onset's strength in standard deviations from the take's mean.
+ */
+export function* listen(circle, sampleRate) {
+  const stretches = stretchesOf(circle.length, sampleRate);
+  const onsets = [];
+  for (const [stretch, { from, to }] of stretches.entries()) {
+    for (const onset of yield* findOnsets(circle, sampleRate, from, to)) onsets.push({ ...onset, stretch });
+    yield;
+  }
+  const clarities = standardise(onsets.map(({ strength }) => Math.log(strength)));
+  const starts = [
+    // A late press cuts the first attack off, so whatever sounds at the seam may be beat one.
+    { frame: 0, stretch: 0, blur: SEAM_MS / 1000, clarity: 0 },
+    ...onsets.map(({ frame, stretch }, i) => ({ frame, stretch, blur: 0, clarity: clarities[i] })),
+  ];
+
+  const attack = new Float32Array(msToFrames(LOUDNESS_MS, sampleRate));
+  const sounds = [];
+  for (const { frame, stretch, blur, clarity } of starts) {
+    circle.read(attack, frame);
+    sounds.push({ at: frame / sampleRate, level: levelOf(attack), stretch, blur, clarity });
+    yield;
+  }
+  return { sounds, heardSeconds: sumOf(stretches.map(({ from, to }) => to - from)) / sampleRate };
+}
