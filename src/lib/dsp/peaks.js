@@ -46,8 +46,8 @@ export const combinePeaks = (layers) =>
   );
 
 /** Bar heights from 0 to 1, scaled to the loudest so that a quiet take is as readable as a loud one. */
-export function barHeights(points, count) {
-  const loudest = Math.max(SMALLEST_FULL_HEIGHT, ...points);
+export function barHeights(points, count, drawnBeside = []) {
+  const loudest = Math.max(SMALLEST_FULL_HEIGHT, ...points, ...drawnBeside);
   return maxima(points, points.length, count).map((peak) => peak / loudest);
 }
 
