@@ -30,3 +30,24 @@ export function finish(work) {
     if (done) return value;
   }
 }
+
+/** A single-sample tick after `offset` frames of silence. */
+export function impulse(offset = 0, level = 0.5) {
+  const samples = new Float32Array(offset + 1);
+  samples[offset] = level;
+  return samples;
+}
+
+/** The frames that are louder than `level`. */
+export const framesAbove = (samples, level) =>
+  [...samples.keys()].filter((i) => Math.abs(samples[i]) > level);
+
+/** A lap turned to start on its loudest sample, so that two hearings of it can be compared exactly. */
+export function fromLoudest(lap) {
+  const peak = peakOf(lap);
+  const first = lap.findIndex((sample) => Math.abs(sample) === peak);
+  return lap.map((_, i) => lap[(first + i) % lap.length]);
+}
+
+export const largestDifference = (a, b) =>
+  a.length === b.length ? peakOf(a.map((sample, i) => sample - b[i])) : Infinity;

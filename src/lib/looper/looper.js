@@ -1,0 +1,176 @@
+import mitt from 'mitt';
+
+import { loopLimitMs } from '../../constants/limits.js';
+import { createAudioEngine } from '../audio/AudioEngine.js';
+import { framesToMs, msToFrames } from '../dsp/frames.js';
+import { levelProblem } from '../dsp/peaks.js';
+import { newId } from '../ids.js';
+import { createDraft } from '../storage/draft.js';
+import { createButton } from './button.js';
+import { followSession } from './followSession.js';
+import { transition } from './machine.js';
+import { createMicrophone } from './microphone.js';
+import { EMPTY_SESSION, isRunning, overdubObstacle } from './session.js';
+
+const PREMIUM_EVENTS = ['setSpeed', 'toggleSection', 'setSection'];
+
+/**
+ * Joins the button, the rules, the engine and the draft. `getOptions()` gives `{ premium, latencyMs,
+ * countIn }`. It emits 'session', 'status', 'notice', 'inputOpened' and 'clearAsked'.
+ */
+export function createLooper({ device, permission, files, records, haptics, getOptions }) {
+  const events = mitt();
+  const notify = (notice) => notice && events.emit('notice', notice);
+  const draft = createDraft({ files, records, onFailure: () => notify('writeFailed') });
+  const engine = createAudioEngine({ device, draft });
+  const microphone = createMicrophone({
+    engine,
+    permission,
+    onStatus: (status) => events.emit('status', { microphone: status }),
+    onOpened: (input) => events.emit('inputOpened', input),
+  });
+  let session = EMPTY_SESSION;
+  let isInputWanted = false;
+
+  function become(next) {
+    const before = session;
+    if (next === before) return;
+    session = next;
+    followSession(engine, before, next);
+    draft.save(next);
+    events.emit('session', next);
+    if (next.grid === undefined && next.layers.length && !before.layers.length) findGrid(next);
+    if (isRunning(before)) closeUnwantedInput();
+  }
+
+  function send(event) {
+    if (PREMIUM_EVENTS.includes(event.type) && !getOptions().premium) return;
+    const { session: next, notice } = transition(session, event);
+    become(next);
+    notify(notice);
+  }
+
+  /** Sends an event that closes any open take on `frame`. */
+  function sendAt(type, frame = engine.frameAt(performance.now())) {
+    const frames = session.state === 'recording' ? frame - session.take.startFrame : undefined;
+    send({ type, frame, peakData: engine.takePeaks(frames) });
+  }
+
+  async function findGrid(loop) {
+    // The mixer reports a layer that cannot be read. Here it only means that there is no grid.
+    send({ type: 'setGrid', id: loop.id, grid: await engine.findGrid(loop).catch(() => null) });
+  }
+
+  // Closing the microphone restarts an iPhone's audio engine, so it waits for silence.
+  function closeUnwantedInput() {
+    if (!isInputWanted && !isRunning(session)) microphone.close();
+  }
+
+  async function openTake(at) {
+    if (!engine.isListening()) {
+      const { state } = session;
+      if ((await microphone.acquire()) && session.state === state) tap(performance.now());
+      return;
+    }
+    const { premium, latencyMs, countIn } = getOptions();
+    const countInBpm = countIn && session.state === 'empty' ? session.countInBpm : null;
+    const cue = engine.cueTake(engine.frameAt(at), { latencyMs, countInBpm });
+    const limitFrames = msToFrames(loopLimitMs(premium), cue.sampleRate);
+    send({ type: 'tap', take: { id: newId(), createdAt: new Date().toISOString(), limitFrames, ...cue } });
+  }
+
+  function tap(at) {
+    const opensTake = session.state === 'empty' || (session.state === 'playing' && !overdubObstacle(session));
+    if (opensTake) openTake(at);
+    else sendAt('tap', engine.frameAt(at));
+  }
+
+  const button = createButton({
+    getState: () => session.state,
+    onHoldChange: (holdsAt) => events.emit('status', { holdsAt }),
+    gestures: {
+      tap(at) {
+        tap(at);
+        haptics.tap();
+      },
+      hold() {
+        send({ type: 'hold' });
+        haptics.stop();
+      },
+      doubleTap() {
+        sendAt('stop');
+        events.emit('clearAsked');
+      },
+      // A refusal waits for the lift, since the same touch-down may have begun a hold.
+      release: (_, pressedIn) =>
+        pressedIn === 'playing' && session.state === 'playing' && notify(overdubObstacle(session)),
+    },
+  });
+
+  function shutDown(notice) {
+    if (isRunning(session)) notify(notice);
+    button.letGo();
+    sendAt('stop');
+    microphone.close();
+    engine.close();
+  }
+
+  engine.on('interrupted', () => shutDown('interrupted'));
+  engine.on('failed', () => isRunning(session) && shutDown('soundFailed'));
+  engine.on('layerUnreadable', () => notify('layerUnreadable'));
+  engine.on('progress', (progress) => events.emit('status', { progress }));
+  engine.on('limitReached', (frame) => {
+    button.noteAutoClose(performance.now());
+    sendAt('closeTake', frame);
+    notify(getOptions().premium ? 'premiumLimit' : 'freeLimit');
+  });
+  engine.on('layerComplete', ({ id, peakData }) => {
+    send({ type: 'setPeaks', id, peakData });
+    notify(levelProblem(peakData));
+  });
+
+  return {
+    on: events.on,
+    send,
+    press: button.press,
+    release: button.release,
+    tap: () => tap(performance.now()),
+    stop: () => sendAt('stop'),
+    closeTake: () => sendAt('closeTake'),
+    acquireMicrophone: microphone.acquire,
+
+    async restore() {
+      const restored = await draft.restore();
+      become(restored.session);
+      if (restored.isDamaged) notify('draftDamaged');
+    },
+
+    /** Whether a screen that listens is in front. */
+    wantInput(isWanted) {
+      isInputWanted = isWanted;
+      if (isWanted) microphone.reopen();
+      else closeUnwantedInput();
+    },
+
+    // Android reports its permission dialog as the app leaving the screen.
+    enterBackground: () => microphone.isAsking() || shutDown(),
+    enterForeground: () => isInputWanted && !microphone.isAsking() && microphone.reopen(),
+
+    async measureLatency() {
+      if (!(await microphone.acquire())) return { problem: 'noMicrophone' };
+      sendAt('stop');
+      return engine.measureLatency();
+    },
+
+    /** Resolves once every layer is in the mix. */
+    loaded: engine.loaded,
+    draft,
+    renderMix: engine.renderMix,
+    inputLevel: engine.inputLevel,
+    takePeaks: engine.takePeaks,
+    playhead: () => engine.playhead(getOptions().latencyMs),
+    /** How long the open take has run. It is negative during a count-in. */
+    takeMs: ({ take } = session) =>
+      take ? framesToMs(engine.frameAt(performance.now()) - take.startFrame, take.sampleRate) : 0,
+  };
+}
