@@ -19,6 +19,7 @@ export function slowDown(circle, { sampleRate, speed }) {
   // The source frame at which every lap's span starts: the seam, or the pick that straddles it.
   let seam = null;
   // The unbroken rendering under way, from `first` to `end`. Its whole laps begin at `lapStart`.
+  // It was begun for the frame `goal`, which can lie well past `first`.
   let run = null;
 
   function* renderLaps(leadIn) {
@@ -43,12 +44,14 @@ export function slowDown(circle, { sampleRate, speed }) {
 
   const holdsWholeLap = () => run !== null && capacity === length && run.end >= run.lapStart + length;
   const canReach = (frame) =>
-    run !== null && frame >= Math.max(run.first, run.end - capacity) && frame <= run.end + shortGap;
+    run !== null &&
+    frame >= Math.max(run.first, run.end - capacity) &&
+    frame <= Math.max(run.goal, run.end) + shortGap;
 
   /** Works until `frame` is among those kept. */
   function* prepare(frame) {
     while (!holdsWholeLap()) {
-      if (!canReach(frame)) run = yield* startRun(frame);
+      if (!canReach(frame)) run = { ...(yield* startRun(frame)), goal: frame };
       if (frame < run.end) return;
       const piece = run.pieces.next().value;
       eachArc(capacity, run.end, piece.length, (start, end, done) =>
