@@ -1,3 +1,5 @@
+import de from './de.js';
 import en from './en.js';
+import ja from './ja.js';
 
-export const TRANSLATIONS = { en };
+export const TRANSLATIONS = { en, ja, de };
