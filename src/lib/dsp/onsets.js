@@ -1,8 +1,8 @@
 // Finds where notes begin, for the slowdown and the beat grid.
 
 import { msToFrames } from './frames.js';
-import { findFoot } from './onset-foot.js';
-import { onsetStrengths } from './onset-strength.js';
+import { findFoot } from './onsetFoot.js';
+import { onsetStrengths } from './onsetStrength.js';
 
 // Steady noise stays under this many dB.
 const LEAST_STRENGTH = 0.9;

@@ -2,7 +2,7 @@
 // The air is whatever the body leaves, so the two add up to the source again.
 
 import { nearestPowerOfTwo } from '../fft.js';
-import { createDoubler, halve } from './half-band.js';
+import { createDoubler, halve } from './halfBand.js';
 
 // A guitar's partials lie below half of this. The vocoder's cost grows in step with it.
 const BODY_RATE = 12000;

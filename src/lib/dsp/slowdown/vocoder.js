@@ -2,7 +2,7 @@
 // whole, by the angle that lets it carry on from the grain before. An angle of zero is the source.
 
 import { fft, hann, ifft } from '../fft.js';
-import { ringingOn } from './ring-on.js';
+import { ringingOn } from './ringOn.js';
 
 const TURN = 2 * Math.PI;
 // A partial whose power grows by more than this at an onset belongs to the new note.
