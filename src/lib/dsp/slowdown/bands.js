@@ -49,11 +49,16 @@ export function splitBands(circle, sampleRate, origin) {
     return out;
   };
 
+  const readBody = reader('body', BLOCK);
+  const addBodyToAir = createDoubler(halvings);
+  // Filters that started from rest would click at the origin.
+  addBodyToAir(readBody(new Float32Array(SETTLING), -SETTLING), new Float32Array(SETTLING * stride));
+
   return {
     stride,
     bodyRate: sampleRate / stride,
-    readBody: reader('body', BLOCK),
+    readBody,
     readAir: reader('air', BLOCK * stride),
-    addBodyToAir: createDoubler(halvings),
+    addBodyToAir,
   };
 }
