@@ -4,14 +4,15 @@ import * as fileSystem from 'expo-file-system';
 import * as iap from 'expo-iap';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { deleteItemAsync, getItemAsync, setItemAsync } from 'expo-secure-store';
-import { shareAsync } from 'expo-sharing';
+import * as sharing from 'expo-sharing';
 import { Linking, Platform } from 'react-native';
 import * as audioApi from 'react-native-audio-api';
 
 import { createStoreBilling } from './phone/billing.js';
-import { createPhoneFiles, documentUri } from './phone/files.js';
+import { createPhoneFiles } from './phone/files.js';
 import { haptics } from './phone/haptics.js';
 import { createPhonePermission } from './phone/permission.js';
+import { createPhoneShare } from './phone/share.js';
 import { createPhoneSoundDevice } from './phone/soundDevice.js';
 
 export const platform = {
@@ -20,7 +21,7 @@ export const platform = {
   files: createPhoneFiles(fileSystem),
   records: AsyncStorage,
   secureRecords: { getItem: getItemAsync, setItem: setItemAsync, removeItem: deleteItemAsync },
-  share: (path) => shareAsync(documentUri(fileSystem, path), { mimeType: 'audio/wav' }),
+  share: createPhoneShare(sharing, fileSystem),
   billing: createStoreBilling(iap, Platform.OS),
   haptics,
   // Android refuses while the app has no activity, and the looper works the same.

@@ -1,42 +1,13 @@
 import assert from 'node:assert/strict';
 import { it } from 'node:test';
 
-import { framesToMs, wrap } from '../../src/lib/dsp/frames.js';
+import { framesToMs } from '../../src/lib/dsp/frames.js';
 import { PEAK_POINTS } from '../../src/lib/dsp/peaks.js';
 import { pause } from '../../src/lib/slices.js';
+import { circularDistance, measure, overdubError, startMeasuredLoop } from '../support/phone/overdubs.js';
 import { describeOnEachPlatform } from '../support/platforms.js';
 import { startRig } from '../support/rig.js';
 import { framesAbove, impulse, largestDifference, sine } from '../support/signals.js';
-
-async function measure(rig) {
-  rig.room.setBleed(0.3);
-  const startedAt = performance.now();
-  const result = await rig.until(rig.looper.measureLatency());
-  assert.ok(performance.now() - startedAt < 5000);
-  rig.room.setBleed(0);
-  return result;
-}
-
-const circularDistance = (a, b, length) => Math.min(wrap(a - b, length), wrap(b - a, length));
-
-/** Plays a tick along with what is heard at `loopFrame`, and returns how many ms off it lands. */
-async function overdubError(rig, roundTripMs, loopFrame) {
-  const { lengthFrames } = rig.session;
-  const [marker] = framesAbove(await rig.listenToLap(), 0.01);
-  rig.room.play(impulse(), rig.nextLap() + marker - rig.markerFrame + loopFrame + rig.frames(roundTripMs));
-  await rig.take(2500);
-  const [landed] = framesAbove(await rig.listenToLap(), 0.3);
-  rig.looper.send({ type: 'undo' });
-  return framesToMs(circularDistance(landed - marker + rig.markerFrame, loopFrame, lengthFrames), 48000);
-}
-
-async function startMeasuredLoop(platform, roundTripMs) {
-  const rig = await startRig(platform, { roundTripMs, options: { latencyMs: 77 } });
-  rig.options.latencyMs = (await measure(rig)).latencyMs;
-  await rig.take(1000, impulse(12000, 0.1));
-  [rig.markerFrame] = framesAbove(await rig.listenToLap(), 0.01);
-  return rig;
-}
 
 describeOnEachPlatform('timing', (platform) => {
   for (const roundTripMs of [0, 23, 120, 300]) {

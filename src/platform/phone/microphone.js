@@ -1,13 +1,14 @@
 import { InputError } from '../../lib/audio/InputError.js';
 import { createClockOffset } from './clockOffset.js';
+import { poll, watchProgress } from './polling.js';
+import { inputName } from './route.js';
 
 const CHUNK_FRAMES = 512;
 // The first chunks may have waited out a stall, so none is passed on until prompt ones have come.
 const WARM_UP_MS = 60;
-// The clock is also read out of step with the input, to catch it just after it moves.
+// Timers fire with the screen's frames, so this is one for each at 60 Hz.
 const TICK_MS = 13;
-// Counted in ticks, since a stalled JS thread hears nothing either.
-const TICKS_UNTIL_DEAD = 60;
+const DEAD_AFTER_MS = 1000;
 
 function toMono(buffer) {
   const [left, right] = [buffer.getChannelData(0), buffer.getChannelData(1)];
@@ -15,32 +16,46 @@ function toMono(buffer) {
   return left;
 }
 
+const fadedIn = (samples) => samples.map((sample, i) => (sample * i) / samples.length);
+const fadedOut = (samples) => samples.map((sample, i) => sample * (1 - i / samples.length));
+
 async function reasonForRefusal(AudioManager) {
   if ((await AudioManager.checkRecordingPermissions()) !== 'Granted') return 'denied';
   return (await AudioManager.getDevicesInfo()).availableInputs.length ? 'busy' : 'noInput';
 }
 
 export async function openMicrophone({ AudioRecorder, AudioManager }, context, { onSamples, onLost }) {
-  const { currentInputs } = await AudioManager.getDevicesInfo();
+  const name = inputName(await AudioManager.getDevicesInfo());
   const recorder = new AudioRecorder();
   const offset = createClockOffset(context);
+  const subscriptions = [];
   let warmAtMs;
   let received = 0;
-  let skipped = 0;
-  let quietTicks = 0;
+  let nextFrame = 0;
+  let dropped = 0;
+
+  function passOn({ buffer, numFrames }) {
+    if (!received) {
+      warmAtMs = performance.now() + WARM_UP_MS;
+      subscriptions.push(watchProgress(() => received, DEAD_AFTER_MS, onLost));
+    }
+    const followsGap = dropped > 0;
+    received += numFrames;
+    dropped = offset.noteInputUpTo(received);
+    if (performance.now() < warmAtMs) return;
+
+    // A gap as long as a dropout brings the rest of an open take back into time.
+    const frame = nextFrame;
+    nextFrame += numFrames + dropped;
+    const samples = followsGap ? fadedIn(toMono(buffer)) : toMono(buffer);
+    onSamples(dropped ? fadedOut(samples) : samples, frame);
+  }
 
   // Asked for one channel, an iPhone would keep only the left input of an interface.
-  const format = { sampleRate: context.sampleRate, bufferLength: CHUNK_FRAMES, channelCount: 2 };
-  recorder.onAudioReady(format, ({ buffer, numFrames }) => {
-    const micFrame = received - skipped;
-    received += numFrames;
-    quietTicks = 0;
-    offset.noteInputUpTo(received);
-    warmAtMs ??= performance.now() + WARM_UP_MS;
-    if (performance.now() < warmAtMs) skipped = received;
-    else onSamples(toMono(buffer), micFrame);
-  });
-
+  recorder.onAudioReady(
+    { sampleRate: context.sampleRate, bufferLength: CHUNK_FRAMES, channelCount: 2 },
+    passOn,
+  );
   const { status, message } = await recorder.start();
   if (status === 'error') {
     recorder.clearOnAudioReady();
@@ -48,19 +63,15 @@ export async function openMicrophone({ AudioRecorder, AudioManager }, context, {
     await context.resume().catch(onLost);
     throw new InputError(await reasonForRefusal(AudioManager), new Error(message));
   }
-
   recorder.onError(onLost);
-  const ticker = setInterval(() => {
-    offset.noteClock();
-    if (received && ++quietTicks === TICKS_UNTIL_DEAD) onLost();
-  }, TICK_MS);
+  subscriptions.push(poll(TICK_MS, offset.tick));
 
   return {
-    name: currentInputs[0]?.name ?? '',
+    name,
     latencyMs: () => null,
-    clockOffset: () => offset.frames() + skipped,
+    clockOffset: () => offset.frames() + received - nextFrame,
     async close() {
-      clearInterval(ticker);
+      subscriptions.forEach((subscription) => subscription.remove());
       recorder.clearOnError();
       recorder.clearOnAudioReady();
       await recorder.stop();

@@ -1,36 +1,48 @@
+import { poll } from './polling.js';
+
 const POLL_MS = 250;
 const PLUGGINGS = ['NewDeviceAvailable', 'OldDeviceUnavailable'];
+// In the order that Android chooses among them. The numbers are its types for USB headsets and devices.
+const ANDROID_INPUTS = ['Wired Headset', 'Other (22)', 'Other (11)', 'Built-in Mic'];
+
+/** Android lists only what is plugged in, so there the input in use is inferred. */
+export function inputName({ currentInputs, availableInputs }) {
+  const likely = ANDROID_INPUTS.flatMap((kind) =>
+    availableInputs.filter(({ category }) => category === kind),
+  );
+  return (currentInputs[0] ?? likely[0])?.name ?? '';
+}
 
 /** Calls `onChange` when sound moves to another device. Resolves to a subscription. */
 export async function watchRoute(AudioManager, os, onChange) {
-  // Android names no devices in use, only those that are plugged in.
   const lists = os === 'ios' ? ['currentInputs', 'currentOutputs'] : ['availableInputs', 'availableOutputs'];
-
-  async function readRoute() {
-    const devices = await AudioManager.getDevicesInfo();
-    return `${lists.flatMap((list) => devices[list].map(({ id }) => id)).sort()}`;
-  }
-
-  let route = await readRoute();
+  let route;
   let isWatching = true;
+
+  async function refresh() {
+    const devices = await AudioManager.getDevicesInfo();
+    route = `${lists.flatMap((list) => devices[list].map(({ id }) => id)).sort()}`;
+  }
 
   async function compare({ reason } = {}) {
     const before = route;
-    route = await readRoute();
+    await refresh();
     // Setting up our own session is announced as a change of category, some time afterwards.
     const hasMoved = PLUGGINGS.includes(reason) || (route !== before && reason !== 'CategoryChange');
     if (hasMoved && isWatching) onChange();
   }
 
+  await refresh();
   // Android moves its streams to the new device without a word.
-  const poll = os === 'ios' ? undefined : setInterval(compare, POLL_MS);
-  const announcements = AudioManager.addSystemEventListener('routeChange', compare);
+  const changes =
+    os === 'ios' ? AudioManager.addSystemEventListener('routeChange', compare) : poll(POLL_MS, compare);
 
   return {
+    /** Takes the devices as they are now for granted. */
+    refresh,
     remove() {
       isWatching = false;
-      clearInterval(poll);
-      announcements.remove();
+      changes.remove();
     },
   };
 }

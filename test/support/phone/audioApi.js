@@ -2,7 +2,6 @@
 
 import assert from 'node:assert/strict';
 
-import { pause } from '../../../src/lib/slices.js';
 import { modelAudioRecorder } from './audioRecorder.js';
 import { createOutputStream } from './streams.js';
 
@@ -10,10 +9,15 @@ const NATIVE_CALL_MS = 10;
 const INACTIVE_SESSION_RATE = 44100;
 const CATEGORY_ANNOUNCED_AFTER_MS = 80;
 
-const describeDevices = (names) => names.map((name) => ({ id: `${name} id`, name }));
+// Android's categories, for the built-in device and for one on USB.
+const CATEGORIES = { input: ['Built-in Mic', 'Other (11)'], output: ['Built-in Speaker', 'Other (11)'] };
 
 function modelAudioManager(phone) {
   const { session, isIos } = phone;
+  const describe = (side) =>
+    phone
+      .devices(side)
+      .map((name, index) => ({ id: `${name} ${side}`, name, category: CATEGORIES[side][index] }));
 
   return {
     setAudioSessionOptions(options) {
@@ -23,7 +27,7 @@ function modelAudioManager(phone) {
 
     async setAudioSessionActivity(isActive) {
       if (!isIos) return;
-      await pause(NATIVE_CALL_MS);
+      await phone.work(NATIVE_CALL_MS);
       if (phone.refusesSession) throw new Error('Failed to set audio session active state');
       session.isActive = isActive;
       const announce = () => phone.post('routeChange', { reason: 'CategoryChange' });
@@ -43,8 +47,8 @@ function modelAudioManager(phone) {
       phone.inputProblem !== 'denied' ? 'Granted' : isIos ? 'Denied' : 'Undetermined',
 
     async getDevicesInfo() {
-      const availableInputs = describeDevices(phone.inputProblem === 'noInput' ? [] : phone.devices('input'));
-      const availableOutputs = describeDevices(phone.devices('output'));
+      const availableInputs = phone.inputProblem === 'noInput' ? [] : describe('input');
+      const availableOutputs = describe('output');
       if (!isIos) return { availableInputs, availableOutputs, currentInputs: [], currentOutputs: [] };
       const currentOutputs = availableOutputs.slice(-1);
       const currentInputs = session.isActive ? availableInputs.slice(-1) : [];
@@ -62,17 +66,24 @@ const modelAudioContext = (phone) =>
 
     return {
       ...output.nodes,
+      createBufferSource() {
+        const source = output.nodes.createBufferSource();
+        const set = (listener) =>
+          listener ? phone.endings.set(source, listener) : phone.endings.delete(source);
+        return Object.defineProperty(source, 'onEnded', { set });
+      },
       get currentTime() {
         return output.clockFrame() / sampleRate;
       },
       async resume() {
-        await pause(NATIVE_CALL_MS);
+        await phone.work(NATIVE_CALL_MS);
         if (phone.output !== output || phone.refusesOutput)
           throw new Error('Failed to resume audio context.');
         output.runIn(NATIVE_CALL_MS * phone.random());
       },
       async close() {
-        await pause(NATIVE_CALL_MS);
+        await phone.work(NATIVE_CALL_MS);
+        assert.equal(phone.endings.size, 0, 'no listener is left to the garbage collector');
         phone.output = null;
       },
     };

@@ -1,7 +1,6 @@
 import assert from 'node:assert/strict';
 
 import { msToFrames } from '../../../src/lib/dsp/frames.js';
-import { pause } from '../../../src/lib/slices.js';
 import { createInputStream } from './streams.js';
 
 const START_MS = 40;
@@ -42,10 +41,10 @@ export const modelAudioRecorder = (phone) =>
       emitted += samples.length;
     }
 
-    /** iOS stops the engine that also plays, and leaves it stopped if the recorder is refused. */
+    /** iOS stops the engine that also plays, and leaves it stopped after a refusal or during a call. */
     async function reconfigure(isRefused) {
       if (phone.isIos) phone.output.halt();
-      await pause(START_MS);
+      await phone.work(START_MS);
       if (phone.isIos && !isRefused) phone.output.runIn(phone.random());
     }
 
@@ -61,6 +60,7 @@ export const modelAudioRecorder = (phone) =>
 
       async start() {
         if (phone.input) return failure('Another recording is already in progress');
+        if (phone.inputProblem === 'denied') return failure('Microphone permissions are not granted');
         const isRefused =
           phone.inputProblem || (phone.isIos && phone.session.options?.iosCategory !== 'playAndRecord');
         await reconfigure(isRefused);
@@ -77,7 +77,7 @@ export const modelAudioRecorder = (phone) =>
       async stop() {
         if (!phone.input) return failure('Recorder is not in recording state.');
         phone.input = null;
-        await reconfigure(false);
+        await reconfigure(!phone.session.isActive);
         return { status: 'success' };
       },
     };

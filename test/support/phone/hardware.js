@@ -19,6 +19,8 @@ const BUILT_IN = { input: 'Built-in microphone', output: 'Speaker' };
 export function createPhoneHardware({ os, seed = 1, jitterMs = 2, driftPpm = 0, ...traits }) {
   const random = seededRandom(seed);
   const undelivered = [];
+  const pendingCalls = new Set();
+  const builtInTraits = { sampleRate: traits.sampleRate, roundTripMs: traits.roundTripMs };
 
   const delayMs = () =>
     LEAST_DELAY_MS -
@@ -31,6 +33,7 @@ export function createPhoneHardware({ os, seed = 1, jitterMs = 2, driftPpm = 0, 
     driftPpm,
     random,
     events: mitt(),
+    endings: new Map(),
     session: { options: null, isActive: false, isObserved: false },
     output: null,
     input: null,
@@ -43,6 +46,8 @@ export function createPhoneHardware({ os, seed = 1, jitterMs = 2, driftPpm = 0, 
     devices: (side) => [BUILT_IN[side], phone.accessory?.[side]].filter(Boolean),
     post: (name, event, atMs = performance.now()) =>
       undelivered.push({ name, event, dueMs: atMs + delayMs() }),
+    /** The time that a native call takes, which passes whether or not JS timers run. */
+    work: (ms) => new Promise((resolve) => pendingCalls.add({ resolve, dueMs: performance.now() + ms })),
     isListening: () => phone.input !== null,
 
     /** A call. iOS stops the sound itself. Android takes the focus, which must be asked for again. */
@@ -52,14 +57,31 @@ export function createPhoneHardware({ os, seed = 1, jitterMs = 2, driftPpm = 0, 
       phone.session[phone.isIos ? 'isActive' : 'isObserved'] = false;
     },
 
-    /** Plugs in `{ input, output, guitarChannel }`, or unplugs it given null. The streams restart. */
-    plug(accessory) {
-      phone.accessory = accessory;
+    /** The library restarts both streams by itself. Only iOS gives a reason. */
+    restartStreams(reason) {
       phone.output?.halt();
       phone.output?.runIn(REROUTE_MS);
-      if (phone.isIos)
-        phone.post('routeChange', { reason: accessory ? 'NewDeviceAvailable' : 'OldDeviceUnavailable' });
+      if (phone.isIos) phone.post('routeChange', { reason });
       else phone.input?.lose(REROUTE_MS * random());
+    },
+
+    /** Plugs in `{ input, output, guitarChannel, traits }`, or unplugs it given null. */
+    plug(accessory) {
+      Object.assign(phone, { accessory }, builtInTraits, accessory?.traits);
+      phone.restartStreams(accessory ? 'NewDeviceAvailable' : 'OldDeviceUnavailable');
+    },
+
+    /** Holds back new JS timers, as Android does in the background, until the result is called. */
+    holdTimers() {
+      const { setTimeout } = globalThis;
+      const held = [];
+      let fire = (callback) => held.push(callback);
+      globalThis.setTimeout = (callback, ms) => setTimeout(() => fire(callback), ms);
+      return () => {
+        globalThis.setTimeout = setTimeout;
+        fire = (callback) => callback();
+        held.forEach(fire);
+      };
     },
 
     renderUntil(ms) {
@@ -73,6 +95,8 @@ export function createPhoneHardware({ os, seed = 1, jitterMs = 2, driftPpm = 0, 
         const { name, event } = undelivered.shift();
         phone.events.emit(name, event);
       }
+      for (const [source, onEnded] of phone.endings) if (source.to <= phone.room.frame()) onEnded();
+      for (const call of pendingCalls) if (call.dueMs <= nowMs && pendingCalls.delete(call)) call.resolve();
     },
   };
 
