@@ -1,21 +1,18 @@
-const answerOf = ({ granted, canAskAgain }) =>
-  granted ? 'granted' : canAskAgain ? 'undetermined' : 'denied';
-
-/** The microphone permission, over expo-audio. 'denied' means that only the system's settings can help. */
+/** The microphone permission, over expo-audio. It answers 'granted', 'denied' or 'undetermined'. */
 export function createPhonePermission(audio, linking, os) {
-  // Android only repeats what the last request found, even after "Ask every time" is chosen in its
-  // settings. So a refusal from an earlier launch, or from before a visit there, is worth asking again.
+  // Android says 'denied' of any permission that it has asked for and lacks, even after "Only this time"
+  // or "Ask every time". So after a launch or a visit to its settings, it is worth asking again.
   let hasJustAsked = false;
 
   return {
     async check() {
-      const answer = answerOf(await audio.getRecordingPermissionsAsync());
-      return answer === 'denied' && os === 'android' && !hasJustAsked ? 'undetermined' : answer;
+      const { status } = await audio.getRecordingPermissionsAsync();
+      return status === 'denied' && os === 'android' && !hasJustAsked ? 'undetermined' : status;
     },
 
     async request() {
       hasJustAsked = true;
-      return answerOf(await audio.requestRecordingPermissionsAsync());
+      return (await audio.requestRecordingPermissionsAsync()).status;
     },
 
     openSettings() {
