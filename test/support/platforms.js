@@ -18,6 +18,7 @@ export const IN_MEMORY = {
 /** The phone adapters on a model with these traits. `having(more)` gives a variant of it. */
 const phone = (name, traits) => ({
   name,
+  os: traits.os,
   createHardware: (setup) => createPhoneHardware({ ...setup, ...traits }),
   createStorage: createPhoneStorage,
   having: (more) => phone(name, { ...traits, ...more }),

@@ -9,7 +9,7 @@ const PARSABLE = /^([\w\-.!~*'():@&=+$,;/]|%[\dA-F]{2})*$/i;
 const FileMode = { ReadOnly: 'r', Append: 'wa' };
 
 /** Later parts are escaped only as far as a URL needs, which leaves brackets bare. */
-function pathOf([first, ...rest]) {
+export function pathOf([first, ...rest]) {
   const url = new URL(first.uri ?? first);
   url.pathname = posix.join(
     url.pathname,

@@ -21,7 +21,8 @@ export const circularDistance = (a, b, length) => Math.min(wrap(a - b, length), 
 export async function overdubError(rig, roundTripMs, loopFrame) {
   const { lengthFrames } = rig.session;
   const [marker] = framesAbove(await rig.listenToLap(), 0.01);
-  rig.room.play(impulse(), rig.nextLap() + marker - rig.markerFrame + loopFrame + rig.frames(roundTripMs));
+  const intoLap = wrap(marker - rig.markerFrame + loopFrame, lengthFrames);
+  rig.room.play(impulse(), rig.nextLap() + intoLap + rig.frames(roundTripMs));
   await rig.take(2500);
   const [landed] = framesAbove(await rig.listenToLap(), 0.3);
   rig.looper.send({ type: 'undo' });
