@@ -27,14 +27,16 @@ export function createText([{ languageTag }]) {
     new Intl.NumberFormat(formatTag, { minimumFractionDigits, maximumFractionDigits }).format;
   const date = (options) =>
     new Intl.DateTimeFormat(formatTag, { day: 'numeric', month: 'short', ...options }).format;
-  const [speed, thisYear, otherYear] = [decimals(1, 2), date(), date({ year: 'numeric' })];
+  const [ratio, thisYear, otherYear] = [decimals(1, 2), date(), date({ year: 'numeric' })];
+  const speed = (value) => `${ratio(value)}x`;
+  const speeds = { fullSpeed: speed(1), halfSpeed: speed(0.5) };
 
   return {
     language,
-    t: (key, values) => i18n.t(key, values),
+    t: (key, values) => i18n.t(key, { ...speeds, ...values }),
     tenths: decimals(1, 1),
     hundredths: decimals(2, 2),
-    speed: (value) => `${speed(value)}x`,
+    speed,
     day: (when) => (when.getFullYear() === new Date().getFullYear() ? thisYear : otherYear)(when),
     moment: date({ hour: 'numeric', minute: '2-digit' }),
   };
