@@ -51,3 +51,19 @@ export function fromLoudest(lap) {
 
 export const largestDifference = (a, b) =>
   a.length === b.length ? peakOf(a.map((sample, i) => sample - b[i])) : Infinity;
+
+/** The frames at which notes start, where silence lies between them. */
+export const noteStarts = (sound, sampleRate) =>
+  framesAbove(sound, 0.05).filter((frame, i, all) => frame - (all[i - 1] ?? 0) > sampleRate / 10);
+
+/** The amplitude of one frequency at its strongest, over windows of a tenth of a second. */
+export function levelOf(sound, hz, sampleRate) {
+  const window = sampleRate / 10;
+  const waves = [0, Math.PI / 2].map((phase) => sine(hz, window, sampleRate, { level: 2 / window, phase }));
+  const likeness = (wave, from) => wave.reduce((sum, value, i) => sum + value * sound[from + i], 0);
+  return Math.max(
+    ...Array.from({ length: Math.floor(sound.length / window) }, (_, n) =>
+      Math.hypot(...waves.map((wave) => likeness(wave, n * window))),
+    ),
+  );
+}
