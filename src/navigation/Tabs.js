@@ -38,7 +38,7 @@ export function Tabs() {
         tabBarLabelPosition: 'below-icon',
         tabBarInactiveTintColor: palette.secondary,
         tabBarAllowFontScaling: false,
-        tabBarLabelStyle: { fontSize: 11, lineHeight: 15, fontWeight: '700' },
+        tabBarLabelStyle: { fontFamily: 'System', fontSize: 11, lineHeight: 15, fontWeight: '700' },
         tabBarStyle: { height: BAR_HEIGHT + useSafeAreaInsets().bottom },
       }}
     >

@@ -26,6 +26,7 @@ function HalfRing({ half, size, colour, progress }) {
 /** Made of turning views, which move without anything being redrawn. */
 export function LapRing(props) {
   const { size, colour, progress } = props;
+  const begun = useAnimatedStyle(() => ({ opacity: progress.get() > 0 ? 1 : 0 }));
   const leading = useAnimatedStyle(() => ({ transform: [{ rotate: `${360 * progress.get()}deg` }] }));
   const cap = <View style={[styles.cap, { left: (size - THICKNESS) / 2, backgroundColor: colour }]} />;
   return (
@@ -33,8 +34,10 @@ export function LapRing(props) {
       <View style={[fill, styles.ring]} />
       <HalfRing half={0} {...props} />
       <HalfRing half={1} {...props} />
-      {cap}
-      <Animated.View style={[fill, leading]}>{cap}</Animated.View>
+      <Animated.View style={[fill, begun]}>
+        {cap}
+        <Animated.View style={[fill, leading]}>{cap}</Animated.View>
+      </Animated.View>
     </View>
   );
 }

@@ -58,6 +58,12 @@ export function LoopButton({ session, face, lap, size, isEnabled }) {
   const disc = size - 2 * RING_AND_GAP;
   const colour = stateColours[session.state];
 
+  function onKeyDown(event) {
+    // Enter has already counted as a touch, and must not click as well.
+    if (event.key === 'Enter') event.preventDefault();
+    if (event.key === 'Escape') run('stop');
+  }
+
   return (
     <GestureDetector gesture={gesture}>
       <View
@@ -69,9 +75,9 @@ export function LoopButton({ session, face, lap, size, isEnabled }) {
         accessibilityHint={face.caption}
         accessibilityActions={actions.map(({ name, label }) => ({ name, label }))}
         onAccessibilityAction={({ nativeEvent }) => run(nativeEvent.actionName)}
-        // In a browser, Enter and screen readers click without touching.
+        // In a browser, screen readers click without touching.
         onClick={({ nativeEvent }) => nativeEvent.pointerType === '' && run('activate')}
-        onKeyDown={({ key }) => key === 'Escape' && run('stop')}
+        onKeyDown={onKeyDown}
         style={[styles.round, { width: size, height: size }, !isEnabled && styles.disabled]}
       >
         <LapRing size={size} colour={isHeld ? palette.text : colour} progress={progress} />

@@ -53,10 +53,9 @@ export function createConnection(device, settledUntil) {
     Object.assign(wanted, changes);
     return inTurn(async () => {
       await closeUnwanted();
-      if (wanted.output) line ??= await openLine(wanted.sampleRate);
-      if (!wanted.input || capture || !isUsable()) return;
       try {
-        capture = await openCapture(line.output, line.clock);
+        if (wanted.output) line ??= await openLine(wanted.sampleRate);
+        if (wanted.input && isUsable()) capture ??= await openCapture(line.output, line.clock);
       } catch (error) {
         wanted.input = false;
         throw error;

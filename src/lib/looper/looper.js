@@ -76,7 +76,8 @@ export function createLooper({ device, permission, files, records, haptics, getO
     const countInBpm = countIn && session.state === 'empty' ? session.countInBpm : null;
     const cue = engine.cueTake(engine.frameAt(at), { latencyMs, countInBpm });
     const limitFrames = msToFrames(loopLimitMs(premium), cue.sampleRate);
-    send({ type: 'tap', take: { id: newId(), createdAt: new Date().toISOString(), limitFrames, ...cue } });
+    const createdAt = new Date().toISOString();
+    send({ type: 'tap', take: { id: newId(), createdAt, limitFrames, countInBpm, ...cue } });
   }
 
   function tap(at) {

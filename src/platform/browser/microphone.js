@@ -54,8 +54,6 @@ export async function openMicrophone(context, { onSamples, onLost, outputDelayMs
   const stream = await openStream();
   const [track] = stream.getAudioTracks();
   const devicesAtStart = await soundDeviceNames();
-  // An open microphone lets a page start its sound without a tap.
-  context.resume();
 
   const source = context.createMediaStreamSource(stream);
   // Mixed down to one channel, so a guitar in either input of an interface is heard.

@@ -2,7 +2,8 @@
 const PEDAL_KEYS = [' ', 'PageDown'];
 
 let lastTouchAt = 0;
-for (const type of ['pointerdown', 'pointerup', 'pointercancel']) {
+// The gesture handler reports Enter as a touch too.
+for (const type of ['pointerdown', 'pointerup', 'pointercancel', 'keydown', 'keyup']) {
   window.addEventListener(type, (event) => (lastTouchAt = event.timeStamp), { capture: true });
 }
 

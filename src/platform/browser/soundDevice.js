@@ -1,6 +1,15 @@
-import { openMicrophone } from './microphone.js';
+import { closeStream, openMicrophone, openStream } from './microphone.js';
 
 const SCHEDULING_MARGIN_FRAMES = 256;
+
+async function startContext(sampleRate) {
+  // Until it has been tapped, a page may start sound only while a microphone is open.
+  const stream = navigator.userActivation.hasBeenActive ? null : await openStream();
+  const context = new AudioContext({ sampleRate, latencyHint: 'interactive' });
+  context.resume();
+  if (stream) closeStream(stream);
+  return context;
+}
 
 export function createBrowserSoundDevice() {
   let onLost;
@@ -9,12 +18,11 @@ export function createBrowserSoundDevice() {
     onInterrupted: (listener) => (onLost = listener),
 
     async openOutput(sampleRate) {
-      const context = new AudioContext({ sampleRate, latencyHint: 'interactive' });
+      const context = await startContext(sampleRate);
       const outputDelayMs = () => 1000 * (context.baseLatency + (context.outputLatency ?? 0));
       context.onstatechange = () => {
         if (context.currentTime > 0 && ['suspended', 'interrupted'].includes(context.state)) onLost();
       };
-      context.resume();
 
       return {
         context,

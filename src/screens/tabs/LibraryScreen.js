@@ -52,10 +52,10 @@ export function LibraryScreen({ navigation }) {
       {status === 'ready' && !loops.length && <Signpost icon="albums-outline" body={t('library.empty')} />}
       {loops.length > 0 && (
         <FlashList
+          // A newly saved loop starts the list afresh, so that it is seen, and read out, first.
+          key={loops[0].id}
           data={loops}
           keyExtractor={({ id }) => id}
-          // A newly saved loop goes on top, where it should be seen.
-          maintainVisibleContentPosition={{ disabled: true }}
           renderItem={({ item }) => <LoopRow loop={item} onAction={act} />}
         />
       )}
