@@ -22,7 +22,11 @@ function reportTouches(press, release, isPressed) {
       isPressed.set(true);
     })
     .onTouchesUp(lift)
-    .onTouchesCancelled(lift);
+    .onTouchesCancelled(({ changedTouches }, manager) => {
+      'worklet';
+      // iOS still counts the touches that it is cancelling.
+      lift({ changedTouches, numberOfTouches: 0 }, manager);
+    });
 }
 
 /** Sends the looper every touch-down and lift, from fingers and pedal keys, with the time that it happened. */

@@ -1,4 +1,5 @@
 import { InputError } from '../../src/lib/audio/InputError.js';
+import { pause } from '../../src/lib/slices.js';
 import { createAudioGraph } from './audioGraph.js';
 import { createRoom } from './room.js';
 
@@ -19,6 +20,7 @@ export function createMemoryHardware({ sampleRate: hardwareRate, roundTripMs }) 
       leadFrames: 4 * RENDER_QUANTUM,
       secondsAt: (frame) => frame / sampleRate,
       outputDelayMs: () => 0,
+      playOut: pause,
       close: async () => (running = null),
       async openInput(onSamples) {
         if (hardware.inputProblem) throw new InputError(hardware.inputProblem);

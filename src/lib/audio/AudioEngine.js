@@ -29,7 +29,7 @@ export function createAudioEngine({ device, draft }) {
   const playback = { isOn: false, speed: 1, range: null, sampleRate: undefined };
 
   const fail = (error) => events.emit('failed', error);
-  device.onInterrupted(() => events.emit('interrupted'));
+  device.onInterrupted((cause) => events.emit('interrupted', cause));
 
   function replay(options) {
     if (!playback.isOn) return;

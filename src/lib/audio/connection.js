@@ -1,6 +1,5 @@
 import pLimit from 'p-limit';
 
-import { pause } from '../slices.js';
 import { openCapture } from './capture.js';
 import { createClock } from './clock.js';
 import { createPlayer } from './player.js';
@@ -44,7 +43,7 @@ export function createConnection(device, settledUntil) {
       const closing = line;
       line = null;
       closing.player.stop();
-      await pause(FADE_OUT_GRACE_MS);
+      await closing.output.playOut(FADE_OUT_GRACE_MS);
       await closing.output.close();
     }
   }

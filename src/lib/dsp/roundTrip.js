@@ -140,6 +140,6 @@ export function* findRoundTrip(heard, sampleRate) {
   const frames = earliest + point * stride;
   const ms = Math.round(framesToMs(frames, sampleRate));
   if (point < 0 || ms < -JITTER_MS) return { problem: 'unheard' };
-  if (ms > MAX_LATENCY_MS) return { problem: 'tooLate' };
+  if (ms > MAX_LATENCY_MS + JITTER_MS) return { problem: 'tooLate' };
   return { frames: clamp(frames, 0, msToFrames(MAX_LATENCY_MS, sampleRate)) };
 }

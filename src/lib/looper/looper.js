@@ -116,7 +116,12 @@ export function createLooper({ device, permission, files, records, haptics, getO
     engine.close();
   }
 
-  engine.on('interrupted', () => shutDown('interrupted'));
+  engine.on('interrupted', (cause) => {
+    const wasListening = engine.isListening();
+    shutDown('interrupted');
+    // A player who has just plugged in is about to record, and the first note must not be missed.
+    if (cause === 'route' && wasListening && isInputWanted) microphone.reopen();
+  });
   engine.on('failed', () => isRunning(session) && shutDown('soundFailed'));
   engine.on('layerUnreadable', () => notify('layerUnreadable'));
   engine.on('progress', (progress) => events.emit('status', { progress }));

@@ -65,9 +65,9 @@ export async function openMicrophone(context, { onSamples, onLost, outputDelayMs
   capture.port.onmessage = ({ data }) => onSamples(data.samples, data.frame - (firstFrame ??= data.frame));
   source.connect(capture).connect(context.destination);
 
-  track.onended = onLost;
+  track.onended = () => onLost('route');
   navigator.mediaDevices.ondevicechange = async () =>
-    (await soundDeviceNames()) !== devicesAtStart && onLost();
+    (await soundDeviceNames()) !== devicesAtStart && onLost('route');
 
   return {
     name: track.label,

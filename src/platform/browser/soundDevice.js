@@ -1,3 +1,4 @@
+import { pause } from '../../lib/slices.js';
 import { closeStream, openMicrophone, openStream } from './microphone.js';
 
 const SCHEDULING_MARGIN_FRAMES = 256;
@@ -31,6 +32,7 @@ export function createBrowserSoundDevice() {
         secondsAt: (frame) => frame / context.sampleRate,
         outputDelayMs,
         openInput: (onSamples) => openMicrophone(context, { onSamples, onLost, outputDelayMs }),
+        playOut: pause,
         close: () => context.close(),
       };
     },
