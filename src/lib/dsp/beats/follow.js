@@ -1,9 +1,8 @@
 import { Lag } from './player.js';
 import { scoreOfError } from './statistics.js';
 
-// A stray is a note that fits no place: an ornament, a scrape, a slip. Faint attacks often are.
+// A stray is a note that fits no place: an ornament, a scrape, a slip.
 const SECONDS_PER_STRAY = 10;
-const STRAY_SCORE_PER_CLARITY = -0.8;
 const MOST_STRAYS = 0.3;
 // Beat one is placed by the first notes together, so that one rushed note does not move it far.
 const OPENING_NOTES = 2;
@@ -35,10 +34,8 @@ export function follow({ notes, seconds, heardSeconds }, beats, { places }, play
     const variance = lag.variance + player.note * player.note + note.blur * note.blur;
     const asNote = scoreOfError(error, variance);
     // Each stray makes the next less of a surprise.
-    const asStray =
-      Math.log((strays + 1) / (heardSeconds + SECONDS_PER_STRAY)) + STRAY_SCORE_PER_CLARITY * note.clarity;
-    const isNextNearer = i + 1 < notes.length && notes[i + 1].at - note.at < -2 * error;
-    if (slot <= lastSlot || isNextNearer || asStray > asNote) {
+    const asStray = Math.log((strays + 1) / (heardSeconds + SECONDS_PER_STRAY));
+    if (slot <= lastSlot || asStray > asNote) {
       if (++strays > MOST_STRAYS * notes.length) return null;
       fit.score += asStray;
       continue;

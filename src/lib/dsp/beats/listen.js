@@ -22,35 +22,31 @@ function stretchesOf(length, sampleRate) {
   });
 }
 
-function levelOf(samples) {
+function levelOf(circle, from, samples) {
+  circle.read(samples, from);
   let energy = SILENT_ENERGY;
   for (let i = 0; i < samples.length; i += LOUDNESS_STRIDE) energy += samples[i] * samples[i];
   return 10 * Math.log10(energy);
 }
 
 /**
- * Every sound that begins in the take. `at` and its uncertainty `blur` are in seconds, `level` is
- * in dB, and `clarity` is the onset's strength in standard deviations from the take's mean.
+ * Every sound that begins in the take. `at` and its uncertainty `blur` are in seconds. `level`, its
+ * `rise` over the moment before, and the onset's `strength` are in dB.
  */
 export function* listen(circle, sampleRate) {
   const stretches = stretchesOf(circle.length, sampleRate);
-  const onsets = [];
-  for (const [stretch, { from, to }] of stretches.entries()) {
-    for (const onset of yield* findOnsets(circle, sampleRate, from, to)) onsets.push({ ...onset, stretch });
-    yield;
-  }
-  const clarities = standardise(onsets.map(({ strength }) => Math.log(strength)));
-  const starts = [
-    // A late press cuts the first attack off, so whatever sounds at the seam may be beat one.
-    { frame: 0, stretch: 0, blur: SEAM_MS / 1000, clarity: 0 },
-    ...onsets.map(({ frame, stretch }, i) => ({ frame, stretch, blur: 0, clarity: clarities[i] })),
+  const samples = new Float32Array(msToFrames(LOUDNESS_MS, sampleRate));
+  // A late press cuts the first attack off, so whatever sounds at the seam may be beat one.
+  const sounds = [
+    { at: 0, blur: SEAM_MS / 1000, stretch: 0, level: levelOf(circle, 0, samples), rise: 0, strength: 0 },
   ];
-
-  const attack = new Float32Array(msToFrames(LOUDNESS_MS, sampleRate));
-  const sounds = [];
-  for (const { frame, stretch, blur, clarity } of starts) {
-    circle.read(attack, frame);
-    sounds.push({ at: frame / sampleRate, level: levelOf(attack), stretch, blur, clarity });
+  for (const [stretch, { from, to }] of stretches.entries()) {
+    for (const { frame, strength } of yield* findOnsets(circle, sampleRate, from, to)) {
+      yield;
+      const level = levelOf(circle, frame, samples);
+      const rise = level - levelOf(circle, frame - samples.length, samples);
+      sounds.push({ at: frame / sampleRate, blur: 0, stretch, level, rise, strength });
+    }
     yield;
   }
   return { sounds, heardSeconds: sumOf(stretches.map(({ from, to }) => to - from)) / sampleRate };

@@ -14,5 +14,4 @@ export const FEELS = Object.values({
   lightSwing: { share: 0.04, places: [0, 0.59], odds: [3, 0.8] },
   shuffle: { share: 0.09, places: [0, 2 / 3], odds: [3, 0.8] },
   triplets: { share: 0.05, places: [0, 1 / 3, 2 / 3], odds: [6, 0.5, 1.5] },
-  swungSixteenths: { share: 0.03, places: [0, 0.31, 1 / 2, 0.81], odds: [3, 0.3, 1.5, 0.6] },
 });

@@ -14,7 +14,7 @@ const FALSE_START_SCORE = 2;
 // Gaps more even than this (as logarithms) are a pulse, so free time may not claim them.
 const LEAST_FREE_GAP_VARIANCE = 0.25 ** 2;
 // Few players loop without a pulse.
-const FREE_TIME_SCORE = 0;
+const FREE_TIME_SCORE = Math.log(1 / 3);
 // Further off than this, even ticks would light the wrong beat.
 const MOST_DRIFT_BEATS = 0.5;
 

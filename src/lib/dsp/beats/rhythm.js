@@ -1,7 +1,7 @@
 import { scoreOfAny } from './statistics.js';
 
 // Factors on every place's odds, from a sparse bass line to unbroken picking.
-const DENSITIES = [0.25, 1, 3, 40];
+const DENSITIES = [0.3, 1, 3];
 // How many bars it takes before a player's own habit outweighs the odds: a riff, or free invention.
 const VARIETIES = [0.05, 1.5, 30];
 // How closely loudness may follow the metre.
