@@ -113,6 +113,13 @@ export function playedLoop(style, seed, fixed = {}) {
   return { circle, sampleRate, beats, beatsPerBar, firstBeatFrame: Math.round(firstBeat * sampleRate) };
 }
 
+/** A take in whichever style the seed falls on, so that a run of seeds covers them all. */
+export function anyLoop(seed, fixed) {
+  const styles = Object.keys(STYLES);
+  const style = styles[seed % styles.length];
+  return { style, ...playedLoop(style, seed, fixed) };
+}
+
 /** A take of 3 to 20 s whose notes follow no pulse. */
 export function freePlaying(seed, sampleRate = 48000) {
   const dice = diceOf(seed);
@@ -122,6 +129,30 @@ export function freePlaying(seed, sampleRate = 48000) {
     notes.push({ at, midi: GUITAR_E + dice.pick(PENTATONIC), seconds: 0.5, level: dice.between(0.1, 0.3) });
   }
   return { circle: record(notes, seconds, sampleRate, dice), sampleRate };
+}
+
+/** Two held strings, nearly in unison or a fifth apart, whose harmonics beat against each other. */
+export function drone(seed, sampleRate = 48000) {
+  const dice = diceOf(seed);
+  const take = new Float32Array(Math.round(dice.between(3, 8) * sampleRate));
+  const [root, harmonics] = [dice.between(BASS_E, GUITAR_E + 24), dice.pick([1, 4, 8])];
+  for (const midi of [root, root + dice.pick([dice.between(0, 0.15), 7])]) {
+    for (let harmonic = 1; harmonic <= harmonics; harmonic++) {
+      const turn = (2 * Math.PI * harmonic * midiToHz(midi)) / sampleRate;
+      for (let i = 0; i < take.length; i++) take[i] += (0.15 / harmonic) * Math.sin(turn * i);
+    }
+  }
+  return { circle: circleOf(take), sampleRate };
+}
+
+/** Steady noise, from a rumble to a hiss. */
+export function noise(seed, sampleRate = 48000) {
+  const dice = diceOf(seed);
+  const take = new Float32Array(Math.round(dice.between(3, 20) * sampleRate));
+  const [level, brightness] = [10 ** dice.between(-3, 0), dice.pick([0.01, 0.1, 1])];
+  for (let i = 1; i < take.length; i++)
+    take[i] = take[i - 1] + brightness * (dice.within(level) - take[i - 1]);
+  return { circle: circleOf(take), sampleRate };
 }
 
 /** 'right' allows half and double time, which players disagree on too. */

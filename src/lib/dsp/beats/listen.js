@@ -1,6 +1,6 @@
 import { msToFrames } from '../frames.js';
 import { findOnsets } from '../onsets.js';
-import { standardise, sumOf } from './statistics.js';
+import { sumOf } from './statistics.js';
 
 // Onsets are most of the work, so a long take is heard in stretches from its start to its end.
 const STRETCHES = 14;
