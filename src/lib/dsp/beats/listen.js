@@ -15,9 +15,11 @@ const SILENT_ENERGY = 1e-12;
 function stretchesOf(length, sampleRate) {
   const [seam, frames] = [msToFrames(SEAM_MS, sampleRate), msToFrames(STRETCH_MS, sampleRate)];
   const span = length - 2 * seam;
-  if (span <= STRETCHES * frames) return [{ from: seam, to: seam + span }];
+  const skipped = span - STRETCHES * frames;
+  if (skipped <= 0) return [{ from: seam, to: seam + span }];
   return Array.from({ length: STRETCHES }, (_, index) => {
-    const from = seam + Math.round((index * (span - frames)) / (STRETCHES - 1));
+    // The gaps widen. Were they equal, one beat more or less in each would fit as well as the truth.
+    const from = seam + index * frames + Math.round(skipped * (index / (STRETCHES - 1)) ** 2);
     return { from, to: from + frames };
   });
 }
@@ -41,13 +43,13 @@ export function* listen(circle, sampleRate) {
     { at: 0, blur: SEAM_MS / 1000, stretch: 0, level: levelOf(circle, 0, samples), rise: 0, strength: 0 },
   ];
   for (const [stretch, { from, to }] of stretches.entries()) {
+    yield;
     for (const { frame, strength } of yield* findOnsets(circle, sampleRate, from, to)) {
       yield;
       const level = levelOf(circle, frame, samples);
       const rise = level - levelOf(circle, frame - samples.length, samples);
       sounds.push({ at: frame / sampleRate, blur: 0, stretch, level, rise, strength });
     }
-    yield;
   }
   return { sounds, heardSeconds: sumOf(stretches.map(({ from, to }) => to - from)) / sampleRate };
 }
