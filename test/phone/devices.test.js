@@ -43,6 +43,14 @@ describeOnEachPhone('a change of device', (phone) => {
     assert.deepEqual(names, ['USB interface', 'Built-in microphone']);
   });
 
+  it('is still listening after a device that announces itself twice', async () => {
+    const rig = await startRig(phone);
+    rig.hardware.plug(HEADPHONES);
+    await rig.run(100);
+    await plug(rig, anInterface());
+    assert.equal(rig.hardware.isListening(), true);
+  });
+
   it('lands overdubs in time on the new device once that is measured', async (t) => {
     const rig = await startMeasuredLoop(phone, 120);
     await plug(rig, anInterface({ roundTripMs: 23 }));

@@ -8,6 +8,8 @@ import { createOutputStream } from './streams.js';
 const NATIVE_CALL_MS = 10;
 const INACTIVE_SESSION_RATE = 44100;
 const CATEGORY_ANNOUNCED_AFTER_MS = 80;
+// A source takes three of the 1024 slots to the audio thread. With none free, the JS thread spins.
+const MOST_UNSEEN_SOURCES = 341;
 
 // Android's categories, for the built-in device and for one on USB.
 const CATEGORIES = { input: ['Built-in Mic', 'Other (11)'], output: ['Built-in Speaker', 'Other (11)'] };
@@ -63,10 +65,14 @@ const modelAudioContext = (phone) =>
     sampleRate ||= phone.isIos && !phone.session.isActive ? INACTIVE_SESSION_RATE : phone.sampleRate;
     const output = (phone.output = createOutputStream(sampleRate, phone));
     phone.room = output.room;
+    const unseen = { sinceFrame: 0, sources: 0 };
 
     return {
       ...output.nodes,
       createBufferSource() {
+        if (output.room.frame() > unseen.sinceFrame)
+          Object.assign(unseen, { sinceFrame: output.room.frame(), sources: 0 });
+        assert.ok(++unseen.sources <= MOST_UNSEEN_SOURCES, 'the queue to the audio thread has room');
         const source = output.nodes.createBufferSource();
         const set = (listener) =>
           listener ? phone.endings.set(source, listener) : phone.endings.delete(source);
