@@ -7,7 +7,8 @@ export function adjustable({ label, value, max, text, onNudge }) {
   return {
     accessible: true,
     tabIndex: 0,
-    role: 'slider',
+    // iOS does not know the role 'slider'.
+    accessibilityRole: 'adjustable',
     'aria-label': label,
     'aria-valuemin': 0,
     'aria-valuemax': max,

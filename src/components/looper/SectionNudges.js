@@ -16,9 +16,11 @@ export function SectionNudges({ session }) {
         return (
           <View key={handle} style={styles.pill}>
             <Nudge direction={-1} label={t('looper.earlier', { point })} onNudge={onNudge} />
-            <FixedText style={styles.time} numberOfLines={1}>
-              {point} {t('common.seconds', { seconds: hundredths(session[handle] / 1000) })}
-            </FixedText>
+            <View style={styles.overlap}>
+              <FixedText style={styles.time} numberOfLines={1}>
+                {point} {t('common.seconds', { seconds: hundredths(session[handle] / 1000) })}
+              </FixedText>
+            </View>
             <Nudge direction={1} label={t('looper.later', { point })} onNudge={onNudge} />
           </View>
         );
@@ -31,13 +33,6 @@ const styles = StyleSheet.create({
   pair: { ...row, gap: space.sm },
   pill: { ...cardSurface, ...row, flex: 1, borderRadius: radius.round },
   // Reaches into the buttons' margins, so that a five-minute time fits a small phone.
-  time: {
-    ...type.strong,
-    flex: 1,
-    marginHorizontal: -12,
-    fontSize: 13,
-    fontVariant: ['tabular-nums'],
-    textAlign: 'center',
-    pointerEvents: 'none',
-  },
+  overlap: { flex: 1, marginHorizontal: -12, pointerEvents: 'none' },
+  time: { ...type.strong, fontSize: 13, fontVariant: ['tabular-nums'], textAlign: 'center' },
 });
