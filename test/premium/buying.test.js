@@ -21,6 +21,10 @@ test('the offer is the price, or says that the store is out of reach', async () 
   assert.deepEqual(await app.getOffer(), { problem: 'offline' });
 });
 
+test('a build with no server offers nothing', async () => {
+  assert.deepEqual(await (await device.launch({ hasServer: false })).getOffer(), { problem: 'noStore' });
+});
+
 test('a browser has no store', async () => {
   const app = await device.launch({ billingChanges: browserBilling });
   assert.deepEqual(await app.getOffer(), { problem: 'noStore' });

@@ -17,7 +17,7 @@ function reasonOf(error) {
  * The rules that turn a store's purchase into an entitlement. No method rejects: buy() and restore()
  * resolve to 'unlocked', 'refused', 'unverified', 'nothingToRestore' or a BillingError's reason.
  */
-export function createPurchases({ billing, verify, getEntitlement, setEntitlement }) {
+export function createPurchases({ billing, verify, hasServer = true, getEntitlement, setEntitlement }) {
   const underWay = new Map();
 
   /** Starts `work`, unless work with the same key is under way, whose outcome is then shared. */
@@ -55,6 +55,8 @@ export function createPurchases({ billing, verify, getEntitlement, setEntitlemen
 
   return {
     async getOffer() {
+      // A build with no server's address would take the payment and never unlock.
+      if (!hasServer) return { problem: 'noStore' };
       try {
         return { price: await billing.getPrice() };
       } catch (error) {

@@ -12,11 +12,12 @@ export function createDevice() {
   };
   const device = {
     entitlement: NO_ENTITLEMENT,
-    async launch({ outcome, verify = async () => GRANT, billingChanges } = {}) {
+    async launch({ outcome, verify = async () => GRANT, billingChanges, hasServer } = {}) {
       const billing = { ...createFakeBilling({ outcome, storage }), ...billingChanges };
       const purchases = createPurchases({
         billing,
         verify,
+        hasServer,
         getEntitlement: () => device.entitlement,
         setEntitlement: (entitlement) => (device.entitlement = entitlement),
       });
