@@ -1,9 +1,11 @@
-import { LoadSkiaWeb } from '@shopify/react-native-skia/lib/module/web';
 import { lazy, Suspense } from 'react';
 
-// Skia's WebAssembly is 8 MB, so it loads beside the app and the button does not wait for it.
-const loading = LoadSkiaWeb({ locateFile: (file) => `/${file}` }).then(() => import('./SkiaBars.js'));
-const SkiaBars = lazy(() => loading);
+// Skia's WebAssembly is 8 MB, so it loads after the first screen and the button does not wait for it.
+const SkiaBars = lazy(async () => {
+  const { LoadSkiaWeb } = await import('@shopify/react-native-skia/lib/module/web');
+  await LoadSkiaWeb({ locateFile: (file) => `/${file}` });
+  return import('./SkiaBars.js');
+});
 
 export function Bars(props) {
   return (

@@ -2,8 +2,8 @@ import { limited } from '../dsp/limiter.js';
 import { createMix } from '../dsp/mix.js';
 import { toPcm } from '../dsp/pcm.js';
 import { createPacer, runInSlices } from '../slices.js';
+import { PIECE_FRAMES } from '../storage/pcmFiles.js';
 
-const STRETCH_FRAMES = 2 ** 19;
 const STEP_FRAMES = 2 ** 13;
 
 function* toLimitedPcm(mix) {
@@ -18,13 +18,13 @@ function* toLimitedPcm(mix) {
 }
 
 /**
- * Renders one lap through the mix and limiter that playback uses. It goes a stretch at a time, so
+ * Renders one lap through the mix and limiter that playback uses. It goes a piece at a time, so
  * that it needs little memory beside a loop that is playing.
  */
 export async function renderMix({ layers, lengthFrames }, { readFrames, write }) {
   const pace = createPacer();
-  for (let from = 0; from < lengthFrames; from += STRETCH_FRAMES) {
-    const mix = createMix(Math.min(STRETCH_FRAMES, lengthFrames - from));
+  for (let from = 0; from < lengthFrames; from += PIECE_FRAMES) {
+    const mix = createMix(Math.min(PIECE_FRAMES, lengthFrames - from));
     for (const layer of layers) {
       await runInSlices(mix.overlay(await readFrames(layer, from, mix.length)).merge(), pace);
     }

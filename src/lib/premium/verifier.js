@@ -1,14 +1,14 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 // Longer than the server's own deadline, so that its answer normally comes first.
 const TIMEOUT_MS = 15_000;
 
 const answerSchema = z.discriminatedUnion('premium', [
-  z.object({ premium: z.literal(true), purchaseId: z.string().min(1), purchasedAt: z.iso.datetime() }),
+  z.object({ premium: z.literal(true), purchaseId: z.string().min(1), purchasedAt: z.string().datetime() }),
   z.object({
     premium: z.literal(false),
     purchaseId: z.string().nullable(),
-    purchasedAt: z.iso.datetime().nullable(),
+    purchasedAt: z.string().datetime().nullable(),
   }),
 ]);
 

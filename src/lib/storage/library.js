@@ -56,11 +56,16 @@ export function createLibrary({ files, records, draft, renderMix }) {
 
   async function writeFiles(loop, session, onProgress) {
     const pace = createPacer();
+    const read = (layer) => layer && draft.readLayer(layer, loop.lengthFrames);
     const layers = [];
-    for (const layer of session.layers) {
-      const { id, index, createdAt, peakData } = layer;
+    let reading = read(session.layers[0]);
+    for (const { id, index, createdAt, peakData } of session.layers) {
       const pcmPath = `${loop.layersDir}/${index}.pcm`;
-      await writePcm(files, pcmPath, await draft.readLayer(layer, loop.lengthFrames), pace);
+      const writing = writePcm(files, pcmPath, await reading, pace);
+      reading = read(session.layers[index + 1]);
+      // Neither may still be running when a failure of the other is cleaned up.
+      await Promise.allSettled([writing, reading]);
+      await writing;
       layers.push({ id, index, pcmPath, createdAt, peakData });
       onProgress(layers.length / loop.layerCount);
     }

@@ -3,7 +3,8 @@
 import { BYTES_PER_FRAME, bytesToPcm, pcmToBytes } from '../dsp/pcm.js';
 import { createPacer } from '../slices.js';
 
-const PIECE_FRAMES = 2 ** 19;
+// A 30 s layer is one piece, since each call costs a browser a round trip to its storage.
+export const PIECE_FRAMES = 30 * 48000;
 // For pieces that are then worked through sample by sample.
 export const WORKED_PIECE_FRAMES = 2 ** 15;
 

@@ -1,15 +1,16 @@
 // The stored formats, which docs/formats.md describes. A change to one needs a new version and a migration.
 
-import { z } from 'zod';
+// Metro bundles all of what is imported, and Zod's main entry is 500 KB larger than this one.
+import { z } from 'zod/v3';
 
 import { SPEEDS } from '../../constants/limits.js';
 
 export const DRAFT = { key: 'riffwheel.draft', version: 1 };
 export const LIBRARY = { key: 'riffwheel.library', version: 1 };
 
-const count = z.int().nonnegative();
-const sampleRate = z.int().min(8000).max(192_000);
-const speed = z.literal(SPEEDS);
+const count = z.number().int().nonnegative();
+const sampleRate = z.number().int().min(8000).max(192_000);
+const speed = z.union(SPEEDS.map((each) => z.literal(each)));
 const path = z.string().regex(/^\w[\w.-]*(\/\w[\w.-]*)*$/);
 const grid = z
   .object({ beats: count.min(1), beatsPerBar: count.min(1), firstBeatFrame: z.number() })
@@ -29,7 +30,7 @@ const take = z.object({
   id: z.string(),
   createdAt: z.string(),
   sampleRate,
-  startFrame: z.int(),
+  startFrame: z.number().int(),
   loopFrame: count,
   limitFrames: count,
 });
@@ -73,8 +74,8 @@ export const libraryIndex = z.object({
       speed,
       aMs: count.nullable(),
       bMs: count.nullable(),
-      createdAt: z.iso.datetime(),
-      updatedAt: z.iso.datetime(),
+      createdAt: z.string().datetime(),
+      updatedAt: z.string().datetime(),
     }),
   ),
 });
