@@ -12,8 +12,8 @@ const SEARCH_BEFORE_MS = 25;
 // The scrape of a pick can come this long before the string is let go.
 const SEARCH_AFTER_MS = 30;
 const FOOT_SHARE = 0.1;
-// A smaller climb is the ripple of ringing notes, and says nothing about the time.
-const CLEAR_CLIMB = 1.25;
+// A smaller jump is the ripple of ringing notes, and says nothing about the time.
+export const CLEAR_JUMP = 1.25;
 // The strength peaks about this long after a note begins.
 const STRENGTH_LAG_MS = 7;
 
@@ -60,7 +60,7 @@ function largestClimb(levels) {
   return { base, top };
 }
 
-/** Where the largest climb near a peak of strength begins, and its height. */
+/** Where the largest climb near a peak of strength begins. `jump` is its top over its base. */
 export function findFoot(circle, sampleRate, near) {
   const step = msToFrames(STEP_MS, sampleRate);
   const [hold, before, after] = [HOLD_MS, SEARCH_BEFORE_MS, SEARCH_AFTER_MS].map((ms) => ms / STEP_MS);
@@ -70,10 +70,11 @@ export function findFoot(circle, sampleRate, near) {
   const levels = holdPeaks(trebleEnvelope(samples, step, sampleRate), hold);
   const { base, top } = largestClimb(levels);
   const climb = levels[top] - levels[base];
-  if (levels[top] <= CLEAR_CLIMB * levels[base]) {
-    return { frame: near - msToFrames(STRENGTH_LAG_MS, sampleRate), climb };
+  const jump = climb > 0 ? levels[top] / levels[base] : 1;
+  if (jump <= CLEAR_JUMP) {
+    return { frame: near - msToFrames(STRENGTH_LAG_MS, sampleRate), climb, jump };
   }
   let foot = base;
   while (levels[foot] < levels[base] + FOOT_SHARE * climb) foot++;
-  return { frame: near + (foot - before) * step, climb };
+  return { frame: near + (foot - before) * step, climb, jump };
 }

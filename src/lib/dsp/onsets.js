@@ -15,16 +15,18 @@ const REACH_MS = 110;
 // About 3 ms of a phone's time.
 const HOPS_PER_SLICE = 12;
 
-function isPeak(hops) {
+function isPeak(hops, leastStrength) {
   const middle = hops[PEAK_HOPS].strength;
-  return middle >= LEAST_STRENGTH && hops.every(({ strength }) => strength <= middle);
+  return middle >= leastStrength && hops.every(({ strength }) => strength <= middle);
 }
 
 /**
  * Goes round the circle for ever from `from`. Each slice yields `{ onsets, until }`: the onsets
- * not yet reported that lie before the frame `until`.
+ * not yet reported that lie before the frame `until`. A caller that lowers `leastStrength` sorts
+ * the candidates with `accepts({ strength, jump })`.
  */
-export function* scanOnsets(circle, sampleRate, from) {
+export function* scanOnsets(circle, sampleRate, from, criteria = {}) {
+  const { leastStrength = LEAST_STRENGTH, accepts = () => true } = criteria;
   const gap = msToFrames(LEAST_GAP_MS, sampleRate);
   const reach = msToFrames(REACH_MS, sampleRate);
   const strengths = onsetStrengths(circle, sampleRate, from - reach);
@@ -40,7 +42,9 @@ export function* scanOnsets(circle, sampleRate, from) {
       hops.shift();
       hops.push(strengths.next().value);
       const { frame, strength } = hops[PEAK_HOPS];
-      if (isPeak(hops)) attacks.push({ ...findFoot(circle, sampleRate, frame), strength });
+      if (!isPeak(hops, leastStrength)) continue;
+      const attack = { ...findFoot(circle, sampleRate, frame), strength };
+      if (accepts(attack)) attacks.push(attack);
     }
     const until = Math.max(reported, hops[hops.length - 1].frame - reach);
     const onsets = attacks
@@ -54,10 +58,10 @@ export function* scanOnsets(circle, sampleRate, from) {
 }
 
 /** The onsets in `[from, to)`, in order, as `{ frame, strength }`. Strength is in dB, from 0.9 up. */
-export function* findOnsets(circle, sampleRate, from = 0, to = circle.length) {
+export function* findOnsets(circle, sampleRate, from = 0, to = circle.length, criteria = {}) {
   const found = [];
   if (to <= from) return found;
-  for (const { onsets, until } of scanOnsets(circle, sampleRate, from)) {
+  for (const { onsets, until } of scanOnsets(circle, sampleRate, from, criteria)) {
     found.push(...onsets.filter(({ frame }) => frame < to));
     if (until >= to) return found;
     yield;

@@ -2,6 +2,7 @@
 // from the span's start. A note runs from `start` to `end`, and is played from `outStart` to `outEnd`.
 
 import { msToFrames } from '../frames.js';
+import { CLEAR_JUMP } from '../onsetFoot.js';
 import { findOnsets, scanOnsets } from '../onsets.js';
 
 // An onset is a tenth of the way up its attack, so the cut comes a little before it.
@@ -10,16 +11,28 @@ const CUT_EARLY_MS = 1;
 const SAME_NOTE_MS = 3;
 // An attack lasts up to this long. A span that started inside one would play it twice.
 const ATTACK_MS = 60;
+// In a mix a pick may add little new sound, while a bend adds some with no pick at all. So the
+// less strength (dB) an onset has, the more the treble's level must jump for it to cut a note.
+const PICK_SIGNS = [
+  { strength: 0.15, jump: 1.6 },
+  { strength: 0.9, jump: CLEAR_JUMP },
+  { strength: 2, jump: 1 },
+];
+const PICKS = {
+  leastStrength: PICK_SIGNS[0].strength,
+  accepts: (onset) =>
+    PICK_SIGNS.some(({ strength, jump }) => onset.strength >= strength && onset.jump >= jump),
+};
 
 /** The frame at or shortly before `frame` at which a span can start or end. */
 export function* findSpanEdge(circle, sampleRate, frame) {
   const [attack, early] = [ATTACK_MS, CUT_EARLY_MS].map((ms) => msToFrames(ms, sampleRate));
-  const onsets = yield* findOnsets(circle, sampleRate, frame - attack, frame + early);
+  const onsets = yield* findOnsets(circle, sampleRate, frame - attack, frame + early, PICKS);
   return onsets.length ? onsets[onsets.length - 1].frame - early : frame;
 }
 
 export function createNotes(circle, { sampleRate, from, to, outFrames }, stride) {
-  const scan = scanOnsets(circle, sampleRate, from + msToFrames(SAME_NOTE_MS, sampleRate));
+  const scan = scanOnsets(circle, sampleRate, from + msToFrames(SAME_NOTE_MS, sampleRate), PICKS);
   const early = msToFrames(CUT_EARLY_MS, sampleRate);
   const growth = outFrames / (to - from) - 1;
   const cuts = [];

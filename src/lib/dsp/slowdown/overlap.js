@@ -4,23 +4,25 @@
 import { hann } from '../fft.js';
 import { msToFrames } from '../frames.js';
 import { createBacklog } from './backlog.js';
+import { windowSize } from './spectrum.js';
 
 // One note gives way to the next in this time, just before the pick that hides it.
-export const BLEND_MS = 4;
+export const BLEND_MS = 8;
 
 export function createOverlap(bodyRate) {
   const blend = msToFrames(BLEND_MS, bodyRate);
+  const size = windowSize(bodyRate);
   const [sound, weights] = [createBacklog(), createBacklog()];
-  const startOf = ({ note, output, size }) => Math.max(0, note.outStart - blend, output - size / 2);
+  const startOf = ({ note, output }) => Math.max(0, note.outStart - blend, output - size / 2);
 
   return {
     startOf,
     add(grain, samples) {
-      const { note, output, size } = grain;
+      const { note, output } = grain;
       const taper = hann(size);
       const [from, to] = [startOf(grain), Math.min(note.outEnd, output + size / 2)];
       const [sum, weight] = [sound.between(from, to), weights.between(from, to)];
-      const [opened, closing] = [note.outStart - from, note.outEnd - blend - from];
+      const [opened, closing] = [note.outStart - from, Math.min(to, note.outEnd - blend) - from];
       for (let i = 0, at = from - output + size / 2, count = to - from; i < count; i++, at++) {
         const height = taper[at];
         let gain = height;

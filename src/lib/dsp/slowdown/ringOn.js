@@ -23,7 +23,7 @@ function findRepeat(readBody, end, bodyRate) {
 }
 
 /** Returns a function that reads the body as it would be if no note followed the one ending at `end`. */
-export function ringingOn(readBody, bodyRate) {
+export function ringingOn({ readBody, bodyRate }) {
   const join = msToFrames(JOIN_MS, bodyRate);
   let repeat = {};
   return (out, from, end) => {

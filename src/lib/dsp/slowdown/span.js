@@ -9,16 +9,7 @@ import { BLEND_MS, createOverlap } from './overlap.js';
 import { createSplicer, crossfade } from './splicer.js';
 import { createVocoder } from './vocoder.js';
 
-// Partials glide back to the source's phase in this time: half a cycle at most, so within 2.5 Hz.
-const HOMING_MS = 200;
-
 const NOTHING = new Float32Array(0);
-
-/** The share of their angles that partials give up between two grains, to reach zero by `end`. */
-function homingShare(before, { note, source, output }, end, duration) {
-  if (note.isLast && output - source === note.outEnd - note.end) return 1;
-  return Math.max(0, 1 - (end - output) / Math.min(duration, end - before));
-}
 
 /**
  * Slows the frames `[from, to)` to `outFrames` frames, and yields them in order, a few
@@ -31,7 +22,6 @@ export function* renderSpan(circle, span) {
   const notes = createNotes(circle, span, stride);
   const vocode = createVocoder(bands);
   const [body, air] = [createOverlap(bodyRate), createSplicer(bands, sampleRate)];
-  const homing = msToFrames(HOMING_MS, bodyRate);
   let done = 0;
 
   function takeUntil(place) {
@@ -42,10 +32,10 @@ export function* renderSpan(circle, span) {
     return piece;
   }
 
-  let last = { output: 0 };
+  let last = null;
   for (const grain of planGrains(notes, { speed: (to - from) / outFrames, bodyRate })) {
     if (grain) {
-      body.add(grain, vocode(grain, homingShare(last.output, grain, outFrames / stride, homing)));
+      body.add(grain, vocode(grain));
       air.add(grain);
       last = grain;
     }
