@@ -5,6 +5,7 @@ import { createFakeBilling } from '../../dev/billing.fake.js';
 import { pause } from '../../src/lib/slices.js';
 import { createRuntime } from '../../src/state/runtime.js';
 import { inputOpened, latencyChosen } from '../../src/state/settings.js';
+import { storedBy } from '../support/fixtures.js';
 import { createMemoryHardware } from '../support/memoryHardware.js';
 import { createMemoryStorage } from '../support/memoryStorage.js';
 
@@ -72,4 +73,10 @@ describe('the latency offset', () => {
     ({ store } = await launch(storage));
     assert.deepEqual([open('Built-in', 60), open('USB', 12)], [60, 19]);
   });
+});
+
+it('opens the settings, consent and entitlement that version 1 stored', async () => {
+  const { settings, consent, entitlement } = (await launch(storedBy('version-1'))).store.getState();
+  assert.deepEqual([settings.latencyMs, settings.countIn, settings.lastInputDevice], [23, true, 'USB audio']);
+  assert.deepEqual([consent.status, entitlement.premium], ['denied', true]);
 });
