@@ -38,6 +38,7 @@ export const type = {
   caption: { fontSize: 13, lineHeight: 17, color: palette.secondary },
   label: {
     fontSize: 11,
+    lineHeight: 14,
     fontWeight: '700',
     letterSpacing: 1,
     textTransform: 'uppercase',

@@ -122,7 +122,7 @@ export default {
     tagline: '買い切り。サブスクなし。',
     banner: 'プレミアムならリフを%{halfSpeed}でスロー再生',
     slow: '%{halfSpeed}までスロー再生',
-    slowBody: '音程そのまま、ピッキングもくっきり',
+    slowBody: '音程そのまま、アタックも鮮明',
     section: 'A-B区間リピート',
     sectionBody: '苦手な小節だけを反復練習',
     length: '最長5分のループ',

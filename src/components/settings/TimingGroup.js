@@ -89,7 +89,7 @@ export function TimingGroup() {
         aria-checked={countIn}
         onPress={() => dispatch(countInChosen(!countIn))}
       >
-        <View aria-hidden style={styles.untouchable}>
+        <View aria-hidden inert style={styles.untouchable}>
           <Switch
             value={countIn}
             trackColor={{ false: palette.outline, true: palette.accent }}
