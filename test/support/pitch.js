@@ -34,3 +34,5 @@ export function pitchOf(samples, sampleRate) {
   const [below, top, above] = power.slice(peak - 1, peak + 2).map(Math.log);
   return ((peak + (below - above) / (2 * (below - 2 * top + above))) * sampleRate) / padded.length;
 }
+
+export const centsBetween = (fromHz, toHz) => 1200 * Math.log2(toHz / fromHz);
