@@ -20,10 +20,15 @@ export default defineConfig([
   globalIgnores(['**/dist/', '**/.expo/', 'test-results/']),
   expo,
   { languageOptions: { ecmaVersion: 'latest' }, rules: { 'no-empty': 'error', 'prefer-const': 'error' } },
-  { files: ['{server,dev,test,bench,.ci}/**', '*.config.js'], languageOptions: { globals: globals.node } },
+  {
+    files: ['{server,dev,test,bench,.ci}/**', '*.config.js'],
+    languageOptions: { globals: globals.node },
+    // Under Node, a CommonJS package has only its default export.
+    rules: { 'import/no-named-as-default-member': 'off' },
+  },
 
   // Imports run one way: screens → components and hooks → state → lib.
-  forbidImports(['*.js', 'server/**'], []),
+  forbidImports(['App.js', 'index.js', 'app.config.js', 'server/**'], []),
   forbidImports(['src/platform/**'], folders('screens', 'components', 'hooks', 'contexts', 'state')),
   forbidImports(['src/{screens,navigation}/**'], folders('platform')),
   forbidImports(['src/{components,hooks,contexts}/**'], folders('platform', 'screens')),

@@ -1,5 +1,3 @@
-/* global currentFrame, registerProcessor, AudioWorkletProcessor */
-
 /**
  * A page's init script that puts a simulated room around the app's real audio code. Once the app has
  * an AudioContext, `room` on the page has the same methods as the room in test/support.
