@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { phrase } from '../../dev/guitar.js';
 import { circleOf } from '../../src/lib/dsp/circle.js';
 import { msToFrames } from '../../src/lib/dsp/frames.js';
