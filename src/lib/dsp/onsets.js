@@ -58,10 +58,10 @@ export function* scanOnsets(circle, sampleRate, from, criteria = {}) {
 }
 
 /** The onsets in `[from, to)`, in order, as `{ frame, strength }`. Strength is in dB, from 0.9 up. */
-export function* findOnsets(circle, sampleRate, from = 0, to = circle.length, criteria = {}) {
+export function* findOnsets(circle, sampleRate, from = 0, to = circle.length) {
   const found = [];
   if (to <= from) return found;
-  for (const { onsets, until } of scanOnsets(circle, sampleRate, from, criteria)) {
+  for (const { onsets, until } of scanOnsets(circle, sampleRate, from)) {
     found.push(...onsets.filter(({ frame }) => frame < to));
     if (until >= to) return found;
     yield;

@@ -2,54 +2,56 @@
 // The air is whatever the body leaves, so the two add up to the source again.
 
 import { nearestPowerOfTwo } from '../fft.js';
-import { createDoubler, halve } from './halfBand.js';
+import { wrap } from '../frames.js';
+import { createDoubler, createHalver } from './halfBand.js';
 
 // A guitar's partials lie below half of this. The vocoder's cost grows in step with it.
 const BODY_RATE = 12000;
 // In body samples. A block takes about 2 ms of a phone's time.
 const BLOCK = 1024;
 const SETTLING = 64;
-// Enough for the longest window and the search before it.
-const BLOCKS_KEPT = 6;
+// Enough for a window and the search before it.
+const BLOCKS_KEPT = 4;
 
 /** Both bands count from the source frame `origin`. A body sample lasts `stride` frames. */
 export function splitBands(circle, sampleRate, origin) {
   const stride = Math.max(1, nearestPowerOfTwo(sampleRate / BODY_RATE));
   const halvings = Math.log2(stride);
-  const blocks = new Map();
+  const halve = createHalver(halvings);
+  const padded = BLOCK + 2 * SETTLING;
+  const halved = new Float32Array(padded);
+  const blocks = Array.from({ length: BLOCKS_KEPT }, () => ({
+    index: null,
+    body: new Float32Array(padded),
+    air: new Float32Array(padded * stride),
+  }));
 
-  function split(index) {
-    const air = new Float32Array((BLOCK + 2 * SETTLING) * stride);
+  function split({ index, body, air }) {
     circle.read(air, origin + (index * BLOCK - SETTLING) * stride);
-    let halved = air;
-    for (let i = 0; i < halvings; i++) halved = halve(halved);
-    const body = new Float32Array(halved.length);
-    const inverted = new Float32Array(halved.length);
-    for (let i = 0, count = body.length; i < count; i++) inverted[i] = -(body[i] = halved[i] / stride);
-    createDoubler(halvings)(inverted, air);
-    return { body: body.subarray(SETTLING), air: air.subarray(SETTLING * stride) };
+    halve(air, halved);
+    for (let i = 0; i < padded; i++) halved[i] = -(body[i] = halved[i] / stride);
+    createDoubler(halvings)(halved, air);
   }
 
   function blockAt(index) {
-    if (!blocks.has(index)) {
-      blocks.set(index, split(index));
-      if (blocks.size > BLOCKS_KEPT) blocks.delete(blocks.keys().next().value);
-    }
-    return blocks.get(index);
+    const block = blocks[wrap(index, BLOCKS_KEPT)];
+    if (block.index !== index) split(Object.assign(block, { index }));
+    return block;
   }
 
-  const reader = (band, size) => (out, from) => {
+  const reader = (band, perBodySample) => (out, from) => {
+    const [size, padding] = [BLOCK * perBodySample, SETTLING * perBodySample];
     for (let done = 0; done < out.length;) {
       const index = Math.floor((from + done) / size);
       const start = from + done - index * size;
       const count = Math.min(size - start, out.length - done);
-      out.set(blockAt(index)[band].subarray(start, start + count), done);
+      out.set(blockAt(index)[band].subarray(padding + start, padding + start + count), done);
       done += count;
     }
     return out;
   };
 
-  const readBody = reader('body', BLOCK);
+  const readBody = reader('body', 1);
   const addBodyToAir = createDoubler(halvings);
   // Filters that started from rest would click at the origin.
   addBodyToAir(readBody(new Float32Array(SETTLING), -SETTLING), new Float32Array(SETTLING * stride));
@@ -58,7 +60,7 @@ export function splitBands(circle, sampleRate, origin) {
     stride,
     bodyRate: sampleRate / stride,
     readBody,
-    readAir: reader('air', BLOCK * stride),
+    readAir: reader('air', stride),
     addBodyToAir,
   };
 }

@@ -15,8 +15,8 @@ const TAIL = 1 / 6;
 const ROOM_PER_NOTE = 1.1;
 // The lead that the attack gains is given back this soon, so the rest of a strum is on time.
 const CATCH_UP_MS = 60;
-// The end of a note is known before it can change any grain.
-const LOOK_AHEAD_MS = 250;
+// The end of a note must be known before partials begin to glide toward it, at 0.75x too.
+const LOOK_AHEAD_MS = 180;
 
 function* planNote(notes, note, { speed, bodyRate }) {
   const lookAhead = msToFrames(LOOK_AHEAD_MS, bodyRate);

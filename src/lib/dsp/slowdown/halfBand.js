@@ -5,6 +5,15 @@
 const EVEN_CHAIN = [0.054506404, 0.384525375, 0.749927401];
 const ODD_CHAIN = [0.197718763, 0.574682869, 0.914782169];
 
+/** Returns a function that gives silent samples, in the same memory each time. */
+function createScratch() {
+  let samples = new Float32Array(0);
+  return (count) => {
+    if (count > samples.length) samples = new Float32Array(count);
+    return samples.subarray(0, count).fill(0);
+  };
+}
+
 /** Returns a filter that adds `count` samples into `output` and carries on where it left off. */
 function allPassChain(coefficients) {
   // Rounding the state to 32 bits lets it die away fully. Denormal doubles are very slow.
@@ -26,13 +35,22 @@ function allPassChain(coefficients) {
   };
 }
 
-/** Half as many samples, at twice the level. The last 64 or so are the filter settling. */
-export function halve(samples) {
-  const count = samples.length / 2;
-  const halved = new Float32Array(count);
-  allPassChain(EVEN_CHAIN)(count, samples, samples.length - 2, -2, halved, count - 1, -1);
-  allPassChain(ODD_CHAIN)(count, samples, samples.length - 1, -2, halved, count - 1, -1);
-  return halved;
+/**
+ * Returns a function that halves the rate of a block `times` times, into `out`. Each halving
+ * doubles the level. The last 64 samples or so are the filter settling.
+ */
+export function createHalver(times) {
+  if (times === 0) return (samples, out) => out.set(samples);
+
+  const halveFurther = times > 1 && createHalver(times - 1);
+  const blank = createScratch();
+  return (samples, out) => {
+    const count = samples.length / 2;
+    const halved = halveFurther ? blank(count) : out.fill(0);
+    allPassChain(EVEN_CHAIN)(count, samples, samples.length - 2, -2, halved, count - 1, -1);
+    allPassChain(ODD_CHAIN)(count, samples, samples.length - 1, -2, halved, count - 1, -1);
+    if (halveFurther) halveFurther(halved, out);
+  };
 }
 
 /** Returns a function that doubles the rate of consecutive blocks `times` times, adding into `out`. */
@@ -41,8 +59,9 @@ export function createDoubler(times) {
 
   const [even, odd] = [allPassChain(EVEN_CHAIN), allPassChain(ODD_CHAIN)];
   const doubleFurther = times > 1 && createDoubler(times - 1);
+  const blank = createScratch();
   return (samples, out) => {
-    const doubled = doubleFurther ? new Float32Array(2 * samples.length) : out;
+    const doubled = doubleFurther ? blank(2 * samples.length) : out;
     even(samples.length, samples, 0, 1, doubled, 0, 2);
     odd(samples.length, samples, 0, 1, doubled, 1, 2);
     if (doubleFurther) doubleFurther(doubled, out);

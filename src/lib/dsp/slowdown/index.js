@@ -2,7 +2,7 @@
 
 import { circleOf, eachArc } from '../circle.js';
 import { msToFrames } from '../frames.js';
-import { findSpanEdge } from './notes.js';
+import { scanPicksFrom } from './picks.js';
 import { renderSpan } from './span.js';
 
 // 12 MB, or about a minute. A slowed lap that fits is rendered once.
@@ -22,24 +22,26 @@ export function slowDown(circle, { sampleRate, speed }) {
   // It was begun for the frame `goal`, which can lie well past `first`.
   let run = null;
 
-  function* renderLaps(leadIn) {
-    if (leadIn) yield* renderSpan(circle, { sampleRate, to: seam + circle.length, ...leadIn });
-    for (;;)
-      yield* renderSpan(circle, { sampleRate, from: seam, to: seam + circle.length, outFrames: length });
+  function* renderLaps(firstSpan) {
+    yield* renderSpan(circle, firstSpan);
+    for (let from = firstSpan.to; ; from += circle.length) {
+      yield* renderSpan(circle, { ...firstSpan, from, to: from + circle.length, outFrames: length });
+    }
   }
 
-  function* startRun(frame) {
+  function* startRun(goal) {
     kept ??= new Float32Array(capacity);
-    seam ??= yield* findSpanEdge(circle, sampleRate, 0);
+    seam ??= (yield* scanPicksFrom(circle, sampleRate, 0)).edge;
     const outSeam = Math.round(seam / speed);
-    const lapStart = outSeam + length * Math.floor((frame - outSeam) / length);
-    const into = Math.min(frame - lapStart, length - shortGap);
-    if (into < shortGap) return { first: lapStart, end: lapStart, lapStart, pieces: renderLaps() };
+    const top = outSeam + length * Math.floor((goal - outSeam) / length);
+    const into = Math.min(goal - top, length - shortGap);
+    const isFromTop = into < shortGap;
 
-    const from = yield* findSpanEdge(circle, sampleRate, seam + Math.floor(into * speed));
-    const first = lapStart + Math.round((from - seam) / speed);
-    const pieces = renderLaps({ from, outFrames: lapStart + length - first });
-    return { first, end: first, lapStart: lapStart + length, pieces };
+    const picks = yield* scanPicksFrom(circle, sampleRate, isFromTop ? 0 : seam + Math.floor(into * speed));
+    const first = top + Math.round((picks.edge - seam) / speed);
+    const span = { from: picks.edge, to: seam + circle.length, outFrames: top + length - first };
+    const pieces = renderLaps({ sampleRate, picks, ...span });
+    return { goal, first, end: first, lapStart: isFromTop ? top : top + length, pieces };
   }
 
   const holdsWholeLap = () => run !== null && capacity === length && run.end >= run.lapStart + length;
@@ -51,7 +53,7 @@ export function slowDown(circle, { sampleRate, speed }) {
   /** Works until `frame` is among those kept. */
   function* prepare(frame) {
     while (!holdsWholeLap()) {
-      if (!canReach(frame)) run = { ...(yield* startRun(frame)), goal: frame };
+      if (!canReach(frame)) run = yield* startRun(frame);
       if (frame < run.end) return;
       const piece = run.pieces.next().value;
       eachArc(capacity, run.end, piece.length, (start, end, done) =>

@@ -11,10 +11,11 @@ export function bestMatch(pattern, samples, first, last, step = 1) {
   let best = { place: first, likeness: 0, gain: 0 };
   for (let place = first; place <= last; place += step) {
     let shared = 0;
+    for (let i = 0; i < count; i += step) shared += samples[place + i] * pattern[i];
+    if (shared <= 0) continue;
     let energy = 0;
-    for (let i = 0; i < count; i += step) {
-      const sample = samples[place + i];
-      shared += sample * pattern[i];
+    for (let i = place, end = place + count; i < end; i += step) {
+      const sample = samples[i];
       energy += sample * sample;
     }
     const likeness = shared / Math.sqrt(energy * patternEnergy);

@@ -13,13 +13,13 @@ const NOTHING = new Float32Array(0);
 
 /**
  * Slows the frames `[from, to)` to `outFrames` frames, and yields them in order, a few
- * milliseconds of work at a time. Some pieces are empty.
+ * milliseconds of work at a time. A piece may be empty, and lasts until the next.
  */
 export function* renderSpan(circle, span) {
   const { sampleRate, from, to, outFrames } = span;
   const bands = splitBands(circle, sampleRate, from);
   const { stride, bodyRate } = bands;
-  const notes = createNotes(circle, span, stride);
+  const notes = createNotes(span, stride);
   const vocode = createVocoder(bands);
   const [body, air] = [createOverlap(bodyRate), createSplicer(bands, sampleRate)];
   let done = 0;

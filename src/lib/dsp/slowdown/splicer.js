@@ -24,6 +24,7 @@ export function createSplicer({ readAir, stride }, sampleRate) {
     msToFrames(ms, sampleRate),
   );
   const sound = createBacklog();
+  const choices = new Float32Array(splice + 2 * search);
   let previous = { source: 0, output: 0 };
   let written = 0;
   let delay = 0;
@@ -38,7 +39,7 @@ export function createSplicer({ readAir, stride }, sampleRate) {
     const from = written;
     playUntil(from + splice);
     const outgoing = sound.between(from, written);
-    const choices = readAir(new Float32Array(splice + 2 * reach), from - wanted - reach);
+    readAir(choices, from - wanted - reach);
     const middle = (splice - patternLength) >> 1;
     const pattern = outgoing.subarray(middle, middle + patternLength);
     const { place, likeness } = bestMatch(pattern, choices.subarray(middle), 0, 2 * reach);
