@@ -15,7 +15,7 @@ export const readLibrary =
 const libraryAction = (failure, work) => async (dispatch, getState, services) => {
   if (!getState().entitlement.premium) return false;
   try {
-    await work({ ...services, dispatch, session: getState().session });
+    await work({ ...services, dispatch, session: getState().session, job: getState().library.job });
     return true;
   } catch (error) {
     const isIndexUnreadable = getState().library.status === 'unreadable';
@@ -63,7 +63,11 @@ export const deleteLoop = ({ id }) =>
   );
 
 export const exportLoop = (loop) =>
-  libraryAction('exportFailed', async ({ dispatch, library, share }) => {
-    await withProgress(dispatch, 'exporting', (report) => library.writeMix(loop, report));
-    await share(loop.mixPath);
+  libraryAction('exportFailed', async ({ dispatch, library, share, job }) => {
+    // An export replaces the one before, which must first have been handed over.
+    if (job?.kind === 'exporting') return;
+    await withProgress(dispatch, 'exporting', async (report) => {
+      await library.writeMix(loop, report);
+      await share(loop.mixPath);
+    });
   });

@@ -122,4 +122,13 @@ describeOnEachPlatform('the draft', (platform) => {
     await rig.run(100);
     assert.deepEqual(rig.storage.paths(), []);
   });
+
+  it('outlives a launch at which storage could not be read', async () => {
+    const storage = (await recordThreeLayers()).storage.snapshot();
+    const files = { ...storage.files, size: () => Promise.reject(new Error('not now')) };
+    const rig = await startRig(platform, { storage: { ...storage, files } });
+    await rig.take(200);
+    await rig.run(500);
+    assert.equal((await reopen(storage)).session.layers.length, 3);
+  });
 });

@@ -4,6 +4,7 @@ import { it } from 'node:test';
 import wavefile from 'wavefile';
 
 import { pluck } from '../../dev/guitar.js';
+import { pause } from '../../src/lib/slices.js';
 import { DamagedError } from '../../src/lib/storage/pcmFiles.js';
 import { LIBRARY } from '../../src/lib/storage/schemas.js';
 import { describeOnEachPlatform, IN_MEMORY } from '../support/platforms.js';
@@ -155,4 +156,13 @@ describeOnEachPlatform('the library', (platform) => {
       assert.deepEqual([await rig.storage.records.getItem(LIBRARY.key), rig.storage.paths()], [index, paths]);
     });
   }
+
+  it('finishes a save when the loop is cleared meanwhile', async () => {
+    const { rig } = await recordAndSave(platform);
+    rig.storage.beforeWrite = (_, path) => path.startsWith('library') && pause(100);
+    const saving = rig.library.save(rig.session, 'Kept', ignore);
+    rig.looper.send({ type: 'clear' });
+    await load(rig, (await rig.until(saving))[0]);
+    assert.equal(framesAbove(await rig.resumeAndListen(), 0.1).length, 2);
+  });
 });

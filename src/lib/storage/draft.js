@@ -23,14 +23,17 @@ export function createDraft({ files, records, onFailure }) {
   const layersInTurn = pLimit(1);
   const unwritten = new Map();
   const brokenJournals = new Set();
+  const beingCopied = [];
   let latest = EMPTY_SESSION;
   let stored = EMPTY_SESSION;
+  let isUnread = false;
 
-  const pathsInUse = () => [...pathsOf(stored), ...pathsOf(latest)];
+  const pathsInUse = () => [stored, latest, ...beingCopied].flatMap(pathsOf);
 
   async function writeRecord() {
     const session = latest;
-    if (session === stored) return;
+    isUnread &&= !session.layers.length;
+    if (session === stored || isUnread) return;
     await records.setItem(DRAFT.key, JSON.stringify({ version: DRAFT.version, id: newId(), session }));
     stored = session;
     await removeOrphans();
@@ -73,19 +76,27 @@ export function createDraft({ files, records, onFailure }) {
       }).catch(onFailure);
     },
 
+    /** Keeps a session's layers until `copy` is done with them, even if the loop is cleared meanwhile. */
+    whileKeeping(session, copy) {
+      beingCopied.push(session);
+      return copy().finally(() => beingCopied.splice(beingCopied.indexOf(session), 1));
+    },
+
     readLayer: async ({ pcmPath }, frames) =>
       unwritten.get(pcmPath)?.samples ?? readPcm(files, pcmPath, frames),
 
     /** Resolves to `{ session, isDamaged }`. */
     async restore() {
+      const recover = () => recoverDraft({ files, records });
       try {
-        const { session, rebuilt, isDamaged } = await recoverDraft({ files, records });
+        const { session, rebuilt, isDamaged } = await recover().catch(recover);
         latest = session;
         rebuilt.forEach(({ layer, samples }) => keepLayer(layer, samples));
         inTurn(removeOrphans).catch(onFailure);
         return { session, isDamaged };
       } catch {
-        // Storage itself is failing, so nothing in it is touched.
+        // Storage itself is failing, so the draft stays as it is until a new loop replaces it.
+        isUnread = true;
         return { session: EMPTY_SESSION, isDamaged: true };
       }
     },

@@ -140,7 +140,7 @@ export function createLibrary({ files, records, draft, renderMix }) {
       return loops;
     },
     open,
-    save: (...args) => inTurn(save, ...args),
+    save: (session, ...rest) => draft.whileKeeping(session, () => inTurn(save, session, ...rest)),
     rename: (...args) => inTurn(rename, ...args),
     remove: (id) => inTurn(remove, id),
     writeMix: (...args) => inTurn(writeMix, ...args),
