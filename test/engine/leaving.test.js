@@ -115,4 +115,28 @@ describeOnEachPlatform('interruptions and the microphone', (platform) => {
       assert.deepEqual([rig.session.state, rig.status.microphone], ['recording', 'on']);
     });
   }
+
+  it('does not record once the player has left the Looper, nor open in the background', async () => {
+    const rig = await startRig(platform, { answer: 'undetermined' });
+    rig.permission.answer = 'granted';
+    rig.looper.tap();
+    rig.looper.closeTake();
+    await rig.run(1000);
+    assert.equal(rig.session.state, 'empty');
+
+    rig.looper.enterBackground();
+    rig.looper.wantInput(true);
+    await rig.run(1000);
+    assert.equal(rig.hardware.isListening(), false);
+  });
+
+  it('stops the chirps, and blames nothing, when it closes during Measure', async () => {
+    const rig = await startRig(platform);
+    const measuring = rig.looper.measureLatency();
+    await rig.run(300);
+    rig.looper.wantInput(false);
+    await rig.run(100);
+    assert.equal(peakOf(await rig.listen(rig.frames(2000))), 0);
+    assert.deepEqual(await rig.until(measuring), { problem: 'noMicrophone' });
+  });
 });

@@ -114,4 +114,15 @@ describeOnEachPlatform('timing', (platform) => {
     t.diagnostic(`the playhead is off by ${framesToMs(worst, 48000).toFixed(1)} ms`);
     assert.ok(worst <= rig.frames(20));
   });
+
+  it('does not take a tap for a hold when its lift waits out a stall', async () => {
+    const rig = await startRig(platform);
+    await rig.take(2000);
+    const pressedAt = performance.now();
+    rig.looper.press('finger', pressedAt);
+    await rig.stall(1500);
+    rig.looper.release('finger', pressedAt + 80);
+    await rig.run(200);
+    assert.equal(rig.session.state, 'overdubbing');
+  });
 });

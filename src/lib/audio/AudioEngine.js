@@ -49,7 +49,10 @@ export function createAudioEngine({ device, draft }) {
 
     /** Resolves to the open input's `{ name, latencyMs }`, or to null if it was closed meanwhile. */
     openInput: () => connection.request({ output: true, input: true }).then(connection.capture),
-    closeInput: () => connection.request({ input: false }).catch(fail),
+    closeInput() {
+      cues.hush();
+      connection.request({ input: false }).catch(fail);
+    },
     close: () => connection.close().catch(fail),
     isListening: () => connection.capture() !== null,
     inputLevel: () => connection.capture()?.level() ?? 0,

@@ -44,13 +44,14 @@ export function createCues(connection) {
       );
     },
 
-    /** Resolves to `{ latencyMs }`, or to `{ problem }`: 'unheard' or 'tooLate'. */
+    /** Resolves to `{ latencyMs }`, or to `{ problem }`: 'unheard', 'tooLate' or 'noMicrophone'. */
     async measureLatency() {
       const [line, capture] = [connection.line(), connection.capture()];
       const probe = makeProbe(line.sampleRate);
       const frame = play(line, probe);
       const patienceMs = framesToMs(probe.length, line.sampleRate) + PROBE_PATIENCE_MS;
       await capture.reaches(frame - capture.clockOffset() + probe.length, patienceMs);
+      if (capture !== connection.capture()) return { problem: 'noMicrophone' };
 
       const from = frame - capture.clockOffset();
       const heard = new Float32Array(probe.length);

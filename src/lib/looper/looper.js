@@ -31,6 +31,8 @@ export function createLooper({ device, permission, files, records, haptics, getO
   });
   let session = EMPTY_SESSION;
   let isInputWanted = false;
+  let isInFront = true;
+  let departures = 0;
 
   function become(next) {
     const before = session;
@@ -39,7 +41,8 @@ export function createLooper({ device, permission, files, records, haptics, getO
     followSession(engine, before, next);
     draft.save(next);
     events.emit('session', next);
-    if (next.grid === undefined && next.layers.length && !before.layers.length) findGrid(next);
+    const isNewLoop = next.layers.length > 0 && (!before.layers.length || next.id !== before.id);
+    if (isNewLoop && next.grid === undefined) findGrid(next);
     if (isRunning(before)) closeUnwantedInput();
   }
 
@@ -61,6 +64,8 @@ export function createLooper({ device, permission, files, records, haptics, getO
     send({ type: 'setGrid', id: loop.id, grid: await engine.findGrid(loop).catch(() => null) });
   }
 
+  const openWantedInput = () => isInputWanted && isInFront && !microphone.isAsking() && microphone.reopen();
+
   // Closing the microphone restarts an iPhone's audio engine, so it waits for silence.
   function closeUnwantedInput() {
     if (!isInputWanted && !isRunning(session)) microphone.close();
@@ -68,8 +73,9 @@ export function createLooper({ device, permission, files, records, haptics, getO
 
   async function openTake(at) {
     if (!engine.isListening()) {
-      const { state } = session;
-      if ((await microphone.acquire()) && session.state === state) tap(performance.now());
+      const [{ state }, departuresBefore] = [session, departures];
+      const isOpen = await microphone.acquire();
+      if (isOpen && session.state === state && departures === departuresBefore) tap(performance.now());
       return;
     }
     const { premium, latencyMs, countIn } = getOptions();
@@ -120,7 +126,7 @@ export function createLooper({ device, permission, files, records, haptics, getO
     const wasListening = engine.isListening();
     shutDown('interrupted');
     // A player who has just plugged in is about to record, and the first note must not be missed.
-    if (cause === 'route' && wasListening && isInputWanted) microphone.reopen();
+    if (cause === 'route' && wasListening) openWantedInput();
   });
   engine.on('failed', () => isRunning(session) && shutDown('soundFailed'));
   engine.on('layerUnreadable', () => notify('layerUnreadable'));
@@ -142,8 +148,13 @@ export function createLooper({ device, permission, files, records, haptics, getO
     release: button.release,
     tap: () => tap(performance.now()),
     stop: () => sendAt('stop'),
-    closeTake: () => sendAt('closeTake'),
     acquireMicrophone: microphone.acquire,
+
+    /** Also calls off a take that is still waiting for the microphone. */
+    closeTake() {
+      departures++;
+      sendAt('closeTake');
+    },
 
     async restore() {
       const restored = await draft.restore();
@@ -154,13 +165,20 @@ export function createLooper({ device, permission, files, records, haptics, getO
     /** Whether a screen that listens is in front. */
     wantInput(isWanted) {
       isInputWanted = isWanted;
-      if (isWanted) microphone.reopen();
+      if (isWanted) openWantedInput();
       else closeUnwantedInput();
     },
 
-    // Android reports its permission dialog as the app leaving the screen.
-    enterBackground: () => microphone.isAsking() || shutDown(),
-    enterForeground: () => isInputWanted && !microphone.isAsking() && microphone.reopen(),
+    enterBackground() {
+      isInFront = false;
+      // Android reports its permission dialog as the app leaving the screen.
+      if (!microphone.isAsking()) shutDown();
+    },
+
+    enterForeground() {
+      isInFront = true;
+      openWantedInput();
+    },
 
     async measureLatency() {
       if (!(await microphone.acquire())) return { problem: 'noMicrophone' };
