@@ -4,8 +4,8 @@ import { launchOptions } from './dev/chromium.js';
 
 export default defineConfig({
   testDir: 'test/browser',
-  // Real sound runs in real time, and a starved audio thread would fail a good build.
-  workers: 1,
+  // Most of a test is waiting for real sound, but more than two at once would starve it.
+  workers: 2,
   timeout: 90_000,
   expect: { timeout: 10_000 },
   reporter: 'list',

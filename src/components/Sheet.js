@@ -20,7 +20,7 @@ export function SheetCard({ title, body, onBackdrop, children }) {
   return (
     <KeyboardAvoidingView behavior="padding" style={[styles.frame, { paddingTop: insets.top }]}>
       <Animated.View style={[styles.backdrop, fading]}>
-        <Pressable style={fill} onPressIn={onBackdrop} tabIndex={-1} aria-hidden />
+        <Pressable style={fill} onPressIn={onBackdrop} delayPressIn={0} tabIndex={-1} aria-hidden />
       </Animated.View>
       <Animated.View style={[styles.card, rising]}>
         <ScrollView

@@ -1,6 +1,6 @@
 export const MIN_LOOP_MS = 500;
-export const FREE_LOOP_MS = 30_000;
-export const PREMIUM_LOOP_MS = 300_000;
+const FREE_LOOP_MS = 30_000;
+const PREMIUM_LOOP_MS = 300_000;
 export const MAX_LAYERS = 50;
 
 export const SPEEDS = [1, 0.75, 0.5];

@@ -1,6 +1,6 @@
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
+import { useWindowDimensions } from 'react-native';
 
 const ROOMY_HEIGHT = 700;
 
 /** Whether the screen is too short for decoration. */
-export const useIsCompact = () => useSafeAreaFrame().height < ROOMY_HEIGHT;
+export const useIsCompact = () => useWindowDimensions().height < ROOMY_HEIGHT;

@@ -169,6 +169,8 @@ export default {
     crashTitle: 'Etwas ist schiefgelaufen',
     crashBody: 'Dein Loop ist noch da.',
     restart: 'Neu starten',
+    insecureTitle: 'Diese Adresse ist nicht sicher',
+    insecureBody: 'Öffne Riffwheel über HTTPS, um das Mikrofon zu nutzen.',
     elsewhereTitle: 'Riffwheel ist in einem anderen Tab geöffnet',
     elsewhereBody: 'Schließe den anderen Tab, um hier weiterzumachen.',
   },

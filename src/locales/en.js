@@ -159,6 +159,8 @@ export default {
     crashTitle: 'Something went wrong',
     crashBody: 'Your loop has been kept.',
     restart: 'Restart',
+    insecureTitle: 'This address is not secure',
+    insecureBody: 'Open Riffwheel over HTTPS to use the microphone.',
     elsewhereTitle: 'Riffwheel is open in another tab',
     elsewhereBody: 'Close that tab to carry on here.',
   },

@@ -167,6 +167,8 @@ export default {
     crashTitle: 'Algo salió mal',
     crashBody: 'Tu loop se ha conservado.',
     restart: 'Reiniciar',
+    insecureTitle: 'Esta dirección no es segura',
+    insecureBody: 'Abre Riffwheel con HTTPS para usar el micrófono.',
     elsewhereTitle: 'Riffwheel está abierto en otra pestaña',
     elsewhereBody: 'Cierra esa pestaña para seguir aquí.',
   },

@@ -168,6 +168,8 @@ export default {
     crashTitle: 'Un problème est survenu',
     crashBody: 'Ta boucle a été conservée.',
     restart: 'Redémarrer',
+    insecureTitle: 'Cette adresse n’est pas sécurisée',
+    insecureBody: 'Ouvre Riffwheel en HTTPS pour utiliser le micro.',
     elsewhereTitle: 'Riffwheel est ouvert dans un autre onglet',
     elsewhereBody: 'Ferme l’autre onglet pour continuer ici.',
   },

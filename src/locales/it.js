@@ -160,6 +160,8 @@ export default {
     crashTitle: 'Qualcosa è andato storto',
     crashBody: 'Il tuo loop è stato conservato.',
     restart: 'Riavvia',
+    insecureTitle: 'Questo indirizzo non è sicuro',
+    insecureBody: 'Apri Riffwheel in HTTPS per usare il microfono.',
     elsewhereTitle: 'Riffwheel è aperto in un’altra scheda',
     elsewhereBody: 'Chiudi quella scheda per continuare qui.',
   },

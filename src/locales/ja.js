@@ -159,6 +159,8 @@ export default {
     crashTitle: '問題が発生しました',
     crashBody: 'ループは残っています。',
     restart: '再起動',
+    insecureTitle: 'このアドレスは保護されていません',
+    insecureBody: 'マイクを使うには、RiffwheelをHTTPSで開いてください。',
     elsewhereTitle: 'Riffwheelは別のタブで開いています',
     elsewhereBody: 'ここで続けるには、そのタブを閉じてください。',
   },

@@ -159,6 +159,8 @@ export default {
     crashTitle: '문제가 생겼어요',
     crashBody: '루프는 그대로 남아 있어요.',
     restart: '다시 시작',
+    insecureTitle: '안전하지 않은 주소예요',
+    insecureBody: '마이크를 사용하려면 Riffwheel을 HTTPS로 열어 주세요.',
     elsewhereTitle: 'Riffwheel이 다른 탭에 열려 있어요',
     elsewhereBody: '여기서 계속하려면 그 탭을 닫으세요.',
   },

@@ -166,6 +166,8 @@ export default {
     crashTitle: 'Ocorreu um erro',
     crashBody: 'Seu loop foi mantido.',
     restart: 'Reiniciar',
+    insecureTitle: 'Este endereço não é seguro',
+    insecureBody: 'Abra o Riffwheel por HTTPS para usar o microfone.',
     elsewhereTitle: 'O Riffwheel está aberto em outra aba',
     elsewhereBody: 'Feche a outra aba para continuar aqui.',
   },

@@ -158,6 +158,8 @@ export default {
     crashTitle: '出了点问题',
     crashBody: '你的循环已保留。',
     restart: '重新启动',
+    insecureTitle: '此地址不安全',
+    insecureBody: '请通过 HTTPS 打开 Riffwheel 以使用麦克风。',
     elsewhereTitle: 'Riffwheel 已在另一个标签页中打开',
     elsewhereBody: '关闭那个标签页即可在此继续。',
   },

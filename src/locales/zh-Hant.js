@@ -158,6 +158,8 @@ export default {
     crashTitle: '發生問題',
     crashBody: '你的循環已保留。',
     restart: '重新啟動',
+    insecureTitle: '此網址不安全',
+    insecureBody: '請透過 HTTPS 開啟 Riffwheel 以使用麥克風。',
     elsewhereTitle: 'Riffwheel 已在另一個分頁中開啟',
     elsewhereBody: '關閉那個分頁，即可在這裡繼續。',
   },

@@ -8,14 +8,13 @@ import { useEffect } from 'react';
 import { useSelector } from 'react-redux';
 
 import { ClearSheet } from '../components/looper/ClearSheet.js';
-import { Signpost } from '../components/Signpost.js';
 import { Toast } from '../components/Toast.js';
 import { palette } from '../constants/theme.js';
 import { useServices } from '../contexts/services.js';
-import { useText } from '../contexts/text.js';
 import { useLooperLifecycle } from '../hooks/useLooperLifecycle.js';
 import { regionOf } from '../lib/language.js';
 import { ConsentSheet } from '../screens/ConsentSheet.js';
+import { LaunchScreen } from '../screens/LaunchScreen.js';
 import { SaveScreen } from '../screens/SaveScreen.js';
 import { UpgradeScreen } from '../screens/UpgradeScreen.js';
 import { Tabs } from './Tabs.js';
@@ -65,16 +64,9 @@ function Screens() {
   );
 }
 
-/** Shows nothing until what is stored has been read, so a Premium player never sees the free tier. */
+/** Waits until what is stored has been read, so a Premium player never sees the free tier. */
 export function Root() {
-  const { t } = useText();
   const launch = useSelector((state) => state.status.launch);
   useFonts({ Ionicons: iconFont });
-
-  if (launch === 'elsewhere') {
-    return (
-      <Signpost icon="copy-outline" title={t('trouble.elsewhereTitle')} body={t('trouble.elsewhereBody')} />
-    );
-  }
-  return launch === 'ready' && <Screens />;
+  return launch === 'ready' ? <Screens /> : <LaunchScreen launch={launch} />;
 }

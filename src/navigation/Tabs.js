@@ -1,8 +1,10 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useIsFocused } from '@react-navigation/native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon } from '../components/Icon.js';
-import { palette } from '../constants/theme.js';
+import { fill, palette } from '../constants/theme.js';
 import { useText } from '../contexts/text.js';
 import { usePremiumGate } from '../hooks/usePremiumGate.js';
 import { LibraryScreen } from '../screens/tabs/LibraryScreen.js';
@@ -32,19 +34,27 @@ export function Tabs() {
   });
 
   return (
-    <Navigator
-      screenOptions={{
-        headerShown: false,
-        tabBarLabelPosition: 'below-icon',
-        tabBarInactiveTintColor: palette.secondary,
-        tabBarAllowFontScaling: false,
-        tabBarLabelStyle: { fontFamily: 'System', fontSize: 11, lineHeight: 15, fontWeight: '700' },
-        tabBarStyle: { height: BAR_HEIGHT + useSafeAreaInsets().bottom },
-      }}
-    >
-      <Screen name="Looper" component={LooperScreen} options={tab('looper', 'infinite')} />
-      <Screen name="Library" component={LibraryScreen} options={tab('library', 'albums')} listeners={gated} />
-      <Screen name="Settings" component={SettingsScreen} options={tab('settings', 'settings')} />
-    </Navigator>
+    // In a browser, Tab would otherwise reach the controls under the Save sheet.
+    <View inert={!useIsFocused()} style={fill}>
+      <Navigator
+        screenOptions={{
+          headerShown: false,
+          tabBarLabelPosition: 'below-icon',
+          tabBarInactiveTintColor: palette.secondary,
+          tabBarAllowFontScaling: false,
+          tabBarLabelStyle: { fontFamily: 'System', fontSize: 11, lineHeight: 15, fontWeight: '700' },
+          tabBarStyle: { height: BAR_HEIGHT + useSafeAreaInsets().bottom },
+        }}
+      >
+        <Screen name="Looper" component={LooperScreen} options={tab('looper', 'infinite')} />
+        <Screen
+          name="Library"
+          component={LibraryScreen}
+          options={tab('library', 'albums')}
+          listeners={gated}
+        />
+        <Screen name="Settings" component={SettingsScreen} options={tab('settings', 'settings')} />
+      </Navigator>
+    </View>
   );
 }

@@ -2,12 +2,12 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as audio from 'expo-audio';
 import * as fileSystem from 'expo-file-system';
 import * as iap from 'expo-iap';
-import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { deleteItemAsync, getItemAsync, setItemAsync } from 'expo-secure-store';
 import * as sharing from 'expo-sharing';
 import { Linking, Platform } from 'react-native';
 import * as audioApi from 'react-native-audio-api';
 
+import { keepAwake } from './keepAwake.js';
 import { createStoreBilling } from './phone/billing.js';
 import { createPhoneFiles } from './phone/files.js';
 import { haptics } from './phone/haptics.js';
@@ -24,8 +24,7 @@ export const platform = {
   share: createPhoneShare(sharing, fileSystem),
   billing: createStoreBilling(iap, Platform.OS),
   haptics,
-  // Android refuses while the app has no activity, and the looper works the same.
-  keepAwake: (isOn) => Promise.allSettled([isOn ? activateKeepAwakeAsync() : deactivateKeepAwake()]),
+  keepAwake,
   // The date is the one clock that the UI and JS threads share.
   touchTime: (stampMs) => performance.now() - (Date.now() - stampMs),
   onPedalKey: () => () => {},

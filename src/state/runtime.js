@@ -53,7 +53,7 @@ export function createRuntime(platform) {
   const library = createLibrary({ ...platform, draft: looper.draft, renderMix: looper.renderMix });
 
   async function start() {
-    await platform.claimStorage(() => setStatus({ launch: 'elsewhere' }));
+    await platform.claimStorage((launch) => setStatus({ launch }));
     await Promise.all([new Promise((resolve) => persistStore(store, null, resolve)), looper.restore()]);
     if (!isPremium() && getState().session.layers.length) looper.send({ type: 'endPractice' });
     setStatus({ launch: 'ready' });

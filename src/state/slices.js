@@ -24,6 +24,7 @@ export const status = createPatchSlice('status', {
   microphone: 'off',
   holdsAt: null,
   progress: null,
+  draggedHandle: null,
   sheet: null,
   toast: null,
   loopAtFreeLimit: null,

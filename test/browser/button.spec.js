@@ -110,3 +110,32 @@ test('A and B move in 10 ms steps by their buttons and by arrow keys', async ({ 
   await app.byId('handle-a').press('ArrowRight');
   await expect(app.byId('handle-a')).toHaveAttribute('aria-valuenow', '20');
 });
+
+test('the button still works after a pedal key lifts behind a sheet, and ignores a right-click', async ({
+  app,
+  page,
+}) => {
+  await app.open();
+  await app.take(1, tone(220));
+  await app.hold();
+  await page.keyboard.down('PageDown');
+  await app.byId('clear').click();
+  await expect(app.byId('confirm')).toBeVisible();
+  await page.keyboard.up('PageDown');
+  await page.mouse.click(20, 20);
+  await app.byId('loop-button').click({ button: 'right' });
+  await app.listen(0.2);
+  await app.tap();
+  await expect(app.label).toHaveText('Play');
+});
+
+test('the Looper follows a resize down to 320 × 568 without overlap', async ({ app, page }) => {
+  await app.open();
+  await page.setViewportSize({ width: 320, height: 568 });
+  await expect(app.byId('save')).toBeInViewport({ ratio: 1 });
+  await expect(async () => {
+    const parts = ['waveform', 'bpm', 'loop-button', 'save', 'banner', 'tab-looper'];
+    const boxes = await Promise.all(parts.map((part) => app.byId(part).boundingBox()));
+    boxes.slice(1).forEach(({ y }, i) => expect(y).toBeGreaterThanOrEqual(boxes[i].y + boxes[i].height));
+  }).toPass({ timeout: 10_000 });
+});

@@ -94,3 +94,11 @@ for (const [input, switches] of [
     expect(Math.max(...(await app.storedSession()).layers[0].peakData)).toBeGreaterThan(1000);
   });
 }
+
+test('looping works when the connection was lost before Skia arrived', async ({ app, page }) => {
+  app.expectedErrors.push(/wasm|Failed to load|ArrayBuffer|Aborted/i);
+  await page.route('**/canvaskit.wasm', (route) => route.abort());
+  await app.open();
+  await app.take(1, tone(220));
+  await expect(app.label).toHaveText('Overdub');
+});

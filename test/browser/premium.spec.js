@@ -85,7 +85,7 @@ test('Restore in Settings unlocks only an account that owns Premium', async ({ a
 
 test('offline, Upgrade says "Needs connection" until a retry succeeds', async ({ app, page, context }) => {
   await app.open();
-  await page.waitForLoadState('networkidle');
+  await page.locator('canvas').first().waitFor();
   await context.setOffline(true);
   await app.byId('save').click();
   await expect(page.getByRole('alert')).toHaveText('Needs connection');

@@ -33,6 +33,7 @@ export function NameForm({ defaultName, action, onSubmit, onCancel, children }) 
           value={name}
           onChangeText={setName}
           onSubmitEditing={submit}
+          onKeyPress={({ nativeEvent }) => nativeEvent.key === 'Escape' && onCancel()}
           maxLength={LONGEST_INPUT}
           returnKeyType="done"
           keyboardAppearance="dark"

@@ -26,7 +26,7 @@ export function Pedal(props) {
       {size > 0 && <LoopButton face={face} size={size} {...props} />}
       <View style={styles.captionLine}>
         <FixedText style={styles.caption} numberOfLines={2}>
-          {face.caption}
+          {props.isEnabled && face.caption}
         </FixedText>
       </View>
     </View>

@@ -1,11 +1,9 @@
-import { useState } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import { centred, fill, palette, radius, tint, TOUCH_TARGET } from '../../constants/theme.js';
 import { useText } from '../../contexts/text.js';
 import { HANDLES, useSectionHandles } from '../../hooks/useSectionHandles.js';
-import { placeHandle } from '../../lib/looper/section.js';
 import { adjustable } from '../adjustable.js';
 
 const KNOB = 26;
@@ -13,21 +11,19 @@ const KNOB = 26;
 /** The sound follows when a handle is let go, so that dragging does not stutter. */
 export function SectionHandles({ session, width }) {
   const { t, hundredths } = useText();
-  const { move, nudge } = useSectionHandles(session);
-  const [dragged, setDragged] = useState({});
-  const shown = { ...session, ...dragged };
+  const { shown, drag, letGo, move, nudge } = useSectionHandles(session);
   const [left, right] = [shown.aMs, shown.bMs].map((ms) => (ms * width) / session.lengthMs);
   // Handles that are close together lean apart, so that each can still be grabbed.
   const lean = Math.max(0, TOUCH_TARGET - (right - left)) / 2;
 
-  function drag(handle) {
+  function panning(handle) {
     const pulledTo = ({ translationX }) => session[handle] + (translationX * session.lengthMs) / width;
     return Gesture.Pan()
       .minDistance(0)
       .runOnJS(true)
-      .onUpdate((event) => setDragged({ [handle]: placeHandle(session, handle, pulledTo(event)) }))
+      .onUpdate((event) => drag(handle, pulledTo(event)))
       .onEnd((event) => move(handle, pulledTo(event)))
-      .onFinalize(() => setDragged({}));
+      .onFinalize(letGo);
   }
 
   return (
@@ -36,7 +32,7 @@ export function SectionHandles({ session, width }) {
       <View style={[styles.outside, { left: right, right: -1 }]} />
       <View style={[styles.inside, { left: left - 1, width: right - left + 2 }]} />
       {HANDLES.map(({ handle, point }) => (
-        <GestureDetector key={handle} gesture={drag(handle)}>
+        <GestureDetector key={handle} gesture={panning(handle)}>
           <View
             testID={`handle-${point.toLowerCase()}`}
             style={[

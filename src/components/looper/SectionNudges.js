@@ -8,7 +8,7 @@ import { Nudge } from '../Nudge.js';
 
 export function SectionNudges({ session }) {
   const { t, hundredths } = useText();
-  const { nudge } = useSectionHandles(session);
+  const { shown, nudge } = useSectionHandles(session);
   return (
     <View style={styles.pair}>
       {HANDLES.map(({ handle, point }) => {
@@ -18,7 +18,7 @@ export function SectionNudges({ session }) {
             <Nudge direction={-1} label={t('looper.earlier', { point })} onNudge={onNudge} />
             <View style={styles.overlap}>
               <FixedText style={styles.time} numberOfLines={1}>
-                {point} {t('common.seconds', { seconds: hundredths(session[handle] / 1000) })}
+                {point} {t('common.seconds', { seconds: hundredths(shown[handle] / 1000) })}
               </FixedText>
             </View>
             <Nudge direction={1} label={t('looper.later', { point })} onNudge={onNudge} />

@@ -54,9 +54,11 @@ export const files = {
 const OTHER_TAB_AFTER_MS = 500;
 
 /** Waits until no other tab has the app open, since two would clean up each other's takes. */
-export const claimStorage = (onWaiting) =>
+export const claimStorage = (onObstacle) =>
   new Promise((resolve) => {
-    const timer = setTimeout(onWaiting, OTHER_TAB_AFTER_MS);
+    // Such a page has no locks, and no microphone either.
+    if (!window.isSecureContext) return onObstacle('insecure');
+    const timer = setTimeout(onObstacle, OTHER_TAB_AFTER_MS, 'elsewhere');
     navigator.locks.request('riffwheel', () => {
       clearTimeout(timer);
       resolve();

@@ -1,4 +1,5 @@
 import { readFile } from 'node:fs/promises';
+import { setTimeout } from 'node:timers/promises';
 
 import { expect } from '@playwright/test';
 import wavefile from 'wavefile';
@@ -37,7 +38,9 @@ export function driveApp(page, url) {
 
     /** Waits for the microphone to be open, and returns the sample rate. */
     async listening() {
-      await page.waitForFunction(() => window.room?.frame() > window.room?.rate / 2);
+      await page.waitForFunction(
+        () => window.room?.heardUntil() > window.room?.openedAt + window.room?.rate / 3,
+      );
       return page.evaluate(() => window.room.rate);
     },
 
@@ -54,19 +57,16 @@ export function driveApp(page, url) {
       const devTools = await page.context().newCDPSession(page);
       const [start, stepMs] = [Date.now(), 80];
       const press = { x: x + width / 2, y: y + height / 2, button: 'left', clickCount: 1 };
-      for (const [step, type] of [
-        'mousePressed',
-        'mouseReleased',
-        'mousePressed',
-        'mouseReleased',
-      ].entries()) {
-        await devTools.send('Input.dispatchMouseEvent', {
-          ...press,
-          type,
-          timestamp: (start + step * stepMs) / 1000,
-        });
-        await page.waitForTimeout(stepMs);
-      }
+      await Promise.all(
+        ['mousePressed', 'mouseReleased', 'mousePressed', 'mouseReleased'].map(async (type, step) => {
+          await setTimeout(step * stepMs);
+          await devTools.send('Input.dispatchMouseEvent', {
+            ...press,
+            type,
+            timestamp: (start + step * stepMs) / 1000,
+          });
+        }),
+      );
     },
 
     play: (samples) =>
