@@ -22,7 +22,7 @@ export default {
   },
   looper: {
     emptyTitle: 'Play a phrase',
-    emptyBody: 'Tap on beat one. Tap again when it comes round.',
+    emptyBody: 'Tap on beat one.\nTap again when it comes round.',
     waveform: 'Waveform of the loop',
     seconds: 'Seconds',
     layers: 'Layers',

@@ -22,7 +22,7 @@ export default {
   },
   looper: {
     emptyTitle: 'フレーズを弾いてみよう',
-    emptyBody: '1拍目でタップ。1周したらもう一度タップ。',
+    emptyBody: '1拍目でタップ。\n1周したらもう一度タップ。',
     waveform: 'ループの波形',
     seconds: '秒',
     layers: 'レイヤー',

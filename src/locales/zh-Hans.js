@@ -22,7 +22,7 @@ export default {
   },
   looper: {
     emptyTitle: '弹一段乐句',
-    emptyBody: '在第一拍点一下，弹完一遍回到开头时再点一下。',
+    emptyBody: '在第一拍点一下，\n弹完一遍回到开头时再点一下。',
     waveform: '循环的波形',
     seconds: '秒',
     layers: '音轨',

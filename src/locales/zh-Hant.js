@@ -22,7 +22,7 @@ export default {
   },
   looper: {
     emptyTitle: '彈一段樂句',
-    emptyBody: '在第一拍點一下，彈完一輪回到開頭時再點一下。',
+    emptyBody: '在第一拍點一下，\n彈完一輪回到開頭時再點一下。',
     waveform: '循環的波形',
     seconds: '秒',
     layers: '音軌',
