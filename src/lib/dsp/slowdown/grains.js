@@ -14,7 +14,7 @@ const TAIL = 1 / 6;
 // In a short note those are shares of its length times this, which leaves time between them.
 const ROOM_PER_NOTE = 1.1;
 // The lead that the attack gains is given back this soon, so the rest of a strum is on time.
-const CATCH_UP_MS = 60;
+const CATCH_UP_MS = 45;
 // The end of a note must be known before partials begin to glide toward it, at 0.75x too.
 const LOOK_AHEAD_MS = 180;
 

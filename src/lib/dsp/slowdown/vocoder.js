@@ -7,6 +7,10 @@ import { analyse, createSpectrum, frequencyAt, nearestAngle, turnPartials, windo
 
 // A partial whose power grows by more than this at an onset belongs to the new note.
 const STRUCK_RISE = 2;
+// A note rings on at the period of its loudest string, which can cost a held partial nearly three
+// quarters of its power. No pick hides a break in the bass, so that must not pass for a new note.
+const STRUCK_BASS_RISE = 4;
+const BASS_HZ = 200;
 
 /** Returns a function that gives the windowed samples of consecutive grains, valid until the next. */
 export function createVocoder(bands) {
@@ -14,13 +18,15 @@ export function createVocoder(bands) {
   const homingAt = createHoming(bands);
   const size = windowSize(bands.bodyRate);
   let [before, now] = [createSpectrum(size), createSpectrum(size)];
+  const bassBins = (BASS_HZ * size) / bands.bodyRate;
+  const struckRise = (bin) => (bin < bassBins ? STRUCK_BASS_RISE : STRUCK_RISE);
   let previous = null;
 
   function angleChooser(grain) {
     if (!previous) return () => 0;
     const { angles, power } = before;
     if (grain.note !== previous.note) {
-      return (bin) => (now.power[bin] > STRUCK_RISE * power[bin] ? 0 : angles[bin]);
+      return (bin) => (now.power[bin] > struckRise(bin) * power[bin] ? 0 : angles[bin]);
     }
     const hop = grain.output - previous.output;
     const step = grain.source - previous.source;
