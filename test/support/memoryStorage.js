@@ -20,6 +20,7 @@ export function createMemoryStorage(contents = new Map(), values = new Map()) {
         await storage.beforeWrite('append', path);
         contents.set(path, [...(contents.get(path) ?? []), Buffer.from(bytes)]);
       },
+      copy: (from, to) => storage.files.append(to, whole(from)),
       read: async (path, offset, length) => new Uint8Array(whole(path).subarray(offset, offset + length)),
       size: async (path) => whole(path).length,
       list: async (folder) => [

@@ -52,7 +52,7 @@ function record(notes, seconds, sampleRate, dice) {
 
 // Each style gives the odds of a note at each place in the beat.
 const EIGHTHS = { 0: 0.8, 0.5: 0.35 };
-export const STYLES = {
+const STYLES = {
   eighths: () => ({ odds: EIGHTHS }),
   sixteenths: () => ({ odds: { 0: 0.8, 0.25: 0.3, 0.5: 0.6, 0.75: 0.4 }, fastestBpm: 140 }),
   swing: (dice) => ({ odds: { 0: 0.85, [dice.between(0.58, 0.69)]: 0.55 } }),

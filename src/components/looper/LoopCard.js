@@ -9,9 +9,14 @@ import { Progress } from '../Progress.js';
 import { Figures } from './Figures.js';
 import { Waveform } from './Waveform.js';
 
-export function LoopCard({ session, place, isCompact }) {
+function Opening() {
   const { t } = useText();
   const progress = useSelector((state) => state.status.progress);
+  return progress !== null && <Progress value={progress} label={t('looper.opening')} style={styles.cover} />;
+}
+
+export function LoopCard({ session, place, isCompact }) {
+  const { t } = useText();
   return (
     <View style={[styles.card, isCompact && styles.compact]}>
       <View style={styles.display}>
@@ -23,7 +28,7 @@ export function LoopCard({ session, place, isCompact }) {
             <FixedText style={styles.advice}>{t('looper.emptyBody')}</FixedText>
           </View>
         )}
-        {progress !== null && <Progress value={progress} label={t('looper.opening')} style={styles.cover} />}
+        <Opening />
       </View>
       <Figures session={session} />
     </View>

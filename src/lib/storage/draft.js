@@ -4,7 +4,7 @@ import { pcmToBytes } from '../dsp/pcm.js';
 import { newId } from '../ids.js';
 import { EMPTY_SESSION } from '../looper/session.js';
 import { DRAFT_FOLDER, journalPath } from './paths.js';
-import { readPcm, sweep, writePcm } from './pcmFiles.js';
+import { copyPcm, readPcm, sweep, writePcm } from './pcmFiles.js';
 import { recoverDraft } from './recoverDraft.js';
 import { DRAFT } from './schemas.js';
 
@@ -84,6 +84,11 @@ export function createDraft({ files, records, onFailure }) {
 
     readLayer: async ({ pcmPath }, frames) =>
       unwritten.get(pcmPath)?.samples ?? readPcm(files, pcmPath, frames),
+
+    copyLayer: ({ pcmPath }, to, frames) =>
+      unwritten.has(pcmPath)
+        ? writePcm(files, to, unwritten.get(pcmPath).samples)
+        : copyPcm(files, pcmPath, to, frames),
 
     /** Resolves to `{ session, isDamaged }`. */
     async restore() {

@@ -3,10 +3,9 @@ import pLimit from 'p-limit';
 import { pcmToBytes } from '../dsp/pcm.js';
 import { wavHeader } from '../dsp/wav.js';
 import { newId } from '../ids.js';
-import { createPacer } from '../slices.js';
 import { exportFileName, uniqueName } from './names.js';
 import { EXPORT_FOLDER, LIBRARY_FOLDER } from './paths.js';
-import { DamagedError, framesIn, readPiece, sweep, writePcm } from './pcmFiles.js';
+import { DamagedError, framesIn, readPiece, sweep } from './pcmFiles.js';
 import { LIBRARY, libraryIndex, loopManifest } from './schemas.js';
 
 const manifestPath = ({ layersDir }) => `${layersDir}/layers.json`;
@@ -55,17 +54,11 @@ export function createLibrary({ files, records, draft, renderMix }) {
   }
 
   async function writeFiles(loop, session, onProgress) {
-    const pace = createPacer();
-    const read = (layer) => layer && draft.readLayer(layer, loop.lengthFrames);
     const layers = [];
-    let reading = read(session.layers[0]);
-    for (const { id, index, createdAt, peakData } of session.layers) {
+    for (const layer of session.layers) {
+      const { id, index, createdAt, peakData } = layer;
       const pcmPath = `${loop.layersDir}/${index}.pcm`;
-      const writing = writePcm(files, pcmPath, await reading, pace);
-      reading = read(session.layers[index + 1]);
-      // Neither may still be running when a failure of the other is cleaned up.
-      await Promise.allSettled([writing, reading]);
-      await writing;
+      await draft.copyLayer(layer, pcmPath, loop.lengthFrames);
       layers.push({ id, index, pcmPath, createdAt, peakData });
       onProgress(layers.length / loop.layerCount);
     }

@@ -35,7 +35,8 @@ export async function readPcm(files, path, frames) {
 }
 
 /** Writes the whole file, or leaves none of it. */
-export async function writePcm(files, path, pcm, pace = createPacer()) {
+export async function writePcm(files, path, pcm) {
+  const pace = createPacer();
   await files.remove(path);
   try {
     for (let from = 0; from < pcm.length; from += PIECE_FRAMES) {
@@ -46,6 +47,12 @@ export async function writePcm(files, path, pcm, pace = createPacer()) {
     await files.remove(path);
     throw error;
   }
+}
+
+export async function copyPcm(files, from, to, frames) {
+  if ((await framesIn(files, from)) !== frames) throw new DamagedError(`${from} is missing or cut short`);
+  await files.copy(from, to);
+  if ((await framesIn(files, to)) !== frames) throw new Error(`Only part of a copy reached ${to}`);
 }
 
 /** Removes each entry of a folder whose path `isNeeded` turns down. */

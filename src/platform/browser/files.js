@@ -14,31 +14,36 @@ async function inTransaction(mode, work) {
 
 const chunksOf = (path, after = 0, upTo = Infinity) => IDBKeyRange.bound([path, after], [path, upTo], true);
 const chunksWithin = (folder) => IDBKeyRange.bound([`${folder}/`], [`${folder}/\uffff`]);
+const entriesIn = (store, range) => Promise.all([store.getAllKeys(range), store.getAll(range)]);
 const sizeOf = async (store, path) => (await store.openKeyCursor(chunksOf(path), 'prev'))?.key[1] ?? 0;
 
-async function readRange(store, path, offset, length) {
-  if (!length) return new Uint8Array();
+async function findRange(store, path, offset, length) {
+  if (!length) return new Blob();
   const lastKey = await store.getKey(chunksOf(path, offset + length - 1));
-  const range = chunksOf(path, offset, lastKey?.[1]);
-  const [keys, chunks] = await Promise.all([store.getAllKeys(range), store.getAll(range)]);
-  if (chunks.length === 1 && chunks[0].length === length && keys[0][1] === offset + length) return chunks[0];
-
-  const bytes = new Uint8Array(Math.min(length, (keys.at(-1)?.[1] ?? offset) - offset));
-  chunks.forEach((chunk, index) => {
-    const start = keys[index][1] - chunk.length - offset;
-    bytes.set(chunk.subarray(Math.max(0, -start), bytes.length - start), Math.max(0, start));
-  });
-  return bytes;
+  const [keys, chunks] = await entriesIn(store, chunksOf(path, offset, lastKey?.[1]));
+  const joined = new Blob(chunks);
+  const start = offset - ((keys.at(-1)?.[1] ?? 0) - joined.size);
+  return joined.slice(start, start + length);
 }
 
+// A Blob is stored and read a third sooner, but costs a file, which a journal's many small chunks are not worth.
+const SMALLEST_BLOB_BYTES = 2 ** 16;
+const toChunk = (bytes) => (bytes.length < SMALLEST_BLOB_BYTES ? bytes.slice() : new Blob([bytes]));
+
 export const files = {
-  // Sliced, because storing a view would store the whole buffer behind it.
   append: (path, bytes) =>
     inTransaction('readwrite', async (store) =>
-      store.add(bytes.slice(), [path, (await sizeOf(store, path)) + bytes.length]),
+      store.add(toChunk(bytes), [path, (await sizeOf(store, path)) + bytes.length]),
     ),
-  read: (path, offset, length) =>
-    inTransaction('readonly', (store) => readRange(store, path, offset, length)),
+  copy: (from, to) =>
+    inTransaction('readwrite', async (store) => {
+      const [keys, chunks] = await entriesIn(store, chunksOf(from));
+      await Promise.all(chunks.map((chunk, index) => store.add(chunk, [to, keys[index][1]])));
+    }),
+  async read(path, offset, length) {
+    const range = await inTransaction('readonly', (store) => findRange(store, path, offset, length));
+    return new Uint8Array(await range.arrayBuffer());
+  },
   size: (path) => inTransaction('readonly', (store) => sizeOf(store, path)),
   async list(folder) {
     const keys = await inTransaction('readonly', (store) => store.getAllKeys(chunksWithin(folder)));

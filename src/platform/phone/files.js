@@ -29,6 +29,12 @@ export function createPhoneFiles(fileSystem) {
       });
     },
 
+    async copy(from, to) {
+      // Created first only to make its folders.
+      fileAt(to).create({ intermediates: true });
+      await fileAt(from).copy(fileAt(to), { overwrite: true });
+    },
+
     async read(path, offset, length) {
       const file = fileAt(path);
       if (!file.exists) return new Uint8Array();

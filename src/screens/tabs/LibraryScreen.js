@@ -3,9 +3,9 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 
+import { JobProgress } from '../../components/library/JobProgress.js';
 import { LoopRow } from '../../components/library/LoopRow.js';
 import { LoopSheet } from '../../components/library/LoopSheet.js';
-import { Progress } from '../../components/Progress.js';
 import { Screen } from '../../components/Screen.js';
 import { Signpost } from '../../components/Signpost.js';
 import { space } from '../../constants/theme.js';
@@ -16,7 +16,8 @@ import { deleteLoop, exportLoop, loadLoop, readLibrary, renameLoop } from '../..
 export function LibraryScreen({ navigation }) {
   const { t } = useText();
   const dispatch = useDispatch();
-  const { status, loops, job } = useSelector((state) => state.library);
+  const status = useSelector((state) => state.library.status);
+  const loops = useSelector((state) => state.library.loops);
   const isDraftUnsaved = useSelector((state) => hasUnsavedWork(state.session, state.library.loops));
   const [sheet, setSheet] = useState(null);
 
@@ -59,7 +60,7 @@ export function LibraryScreen({ navigation }) {
           renderItem={({ item }) => <LoopRow loop={item} onAction={act} />}
         />
       )}
-      {job && <Progress value={job.progress} label={t(`library.${job.kind}`)} style={styles.progress} />}
+      <JobProgress style={styles.progress} />
       {sheet && <LoopSheet {...sheet} onAction={act} onConfirm={confirm} onClose={() => setSheet(null)} />}
     </Screen>
   );

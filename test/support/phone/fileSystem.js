@@ -33,6 +33,12 @@ export function modelFileSystem(disk) {
   const freeBytes = () =>
     [...contents.keys()].reduce((free, path) => Math.max(0, free - sizeOf(path)), disk.capacity);
 
+  function write(path, bytes) {
+    const written = Buffer.from(bytes.subarray(0, freeBytes()));
+    contents.set(path, [...contents.get(path), written]);
+    if (written.length < bytes.length && !disk.writesShort) throw new Error('No space left on device');
+  }
+
   function openHandle(path, mode) {
     assert.ok(contents.has(path), 'No such file');
     disk.openHandles++;
@@ -51,9 +57,7 @@ export function modelFileSystem(disk) {
       },
       writeBytes(bytes) {
         assert.ok(mode === FileMode.Append && bytes instanceof Uint8Array);
-        const written = Buffer.from(bytes.subarray(0, freeBytes()));
-        contents.set(path, [...contents.get(path), written]);
-        if (written.length < bytes.length && !disk.writesShort) throw new Error('No space left on device');
+        write(path, bytes);
       },
       close() {
         mode = null;
@@ -92,6 +96,13 @@ export function modelFileSystem(disk) {
         folders.add(folder);
       }
       contents.set(this.path, []);
+    }
+
+    async copy(target, { overwrite } = {}) {
+      assert.ok(this.exists && folders.has(posix.dirname(target.path)), 'No such file or folder');
+      assert.ok(overwrite || !target.exists, 'The destination already exists');
+      contents.set(target.path, []);
+      write(target.path, Buffer.concat(contents.get(this.path)));
     }
 
     open(mode) {

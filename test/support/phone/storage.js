@@ -8,14 +8,14 @@ export function createPhoneStorage(contents = new Map(), values = new Map(), fol
   const disk = { contents, folders, capacity: Infinity, writesShort: false, openHandles: 0 };
   const files = createPhoneFiles(modelFileSystem(disk));
 
-  const announced = (name) => async (path, bytes) => {
-    await storage.beforeWrite(name, path);
-    return files[name](path, bytes);
+  const announced = (name) => async (path, other) => {
+    await storage.beforeWrite(name, name === 'copy' ? other : path);
+    return files[name](path, other);
   };
 
   return Object.assign(storage, {
     disk,
-    files: { ...files, append: announced('append'), remove: announced('remove') },
+    files: { ...files, append: announced('append'), copy: announced('copy'), remove: announced('remove') },
     snapshot: () => createPhoneStorage(new Map(contents), new Map(values), new Set(folders)),
   });
 }
