@@ -13,6 +13,8 @@ const HEAD = 0.36;
 const TAIL = 1 / 6;
 // In a short note those are shares of its length times this, which leaves time between them.
 const ROOM_PER_NOTE = 1.1;
+// A window at 48 kHz. At 44.1 kHz it is longer, and a longer attack would rush what follows it.
+const MOST_ROOM_MS = 85.3;
 // The lead that the attack gains is given back this soon, so the rest of a strum is on time.
 const CATCH_UP_MS = 45;
 // The end of a note must be known before partials begin to glide toward it, at 0.75x too.
@@ -24,7 +26,7 @@ function* planNote(notes, note, { speed, bodyRate }) {
 
   const size = windowSize(bodyRate);
   const hop = Math.ceil(size / HOPS_PER_WINDOW);
-  const room = Math.min(size, ROOM_PER_NOTE * (note.end - note.start));
+  const room = Math.min(size, msToFrames(MOST_ROOM_MS, bodyRate), ROOM_PER_NOTE * (note.end - note.start));
   const [edge, head, tail] = [EDGE, HEAD, TAIL].map((share) => Math.floor(share * room));
   const attackAt = (into) => ({
     note,

@@ -19,8 +19,9 @@ function allPassChain(coefficients) {
   // Rounding the state to 32 bits lets it die away fully. Denormal doubles are very slow.
   const state = new Float32Array(4);
   return (count, input, from, inputStep, output, to, outputStep) => {
-    const [a, b, c] = coefficients;
-    let [sample, first, second, third] = state;
+    // Array destructuring would box every number in the loop.
+    const { 0: a, 1: b, 2: c } = coefficients;
+    let { 0: sample, 1: first, 2: second, 3: third } = state;
     for (const end = to + count * outputStep; to !== end; from += inputStep, to += outputStep) {
       const next = input[from];
       const nextFirst = sample + a * (next - first);
