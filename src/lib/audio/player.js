@@ -6,6 +6,8 @@ import { createStream } from './stream.js';
 const LOOK_AHEAD_MS = 1000;
 // Nothing starts with less than this ready: the screen redraws straight after most changes.
 const HEAD_START_MS = 350;
+// Slowed sound takes long enough to warm up that the redraw is over by then.
+const SLOWED_HEAD_START_MS = 100;
 const TOP_UP_MS = 20;
 
 /**
@@ -47,7 +49,7 @@ export function createPlayer(line, settledUntil) {
   function advanceWaiting() {
     if (waiting.prepare()) return;
     waiting.skipTo(soonest());
-    const frames = shortfall(waiting, HEAD_START_MS);
+    const frames = shortfall(waiting, waiting.program.speed === 1 ? HEAD_START_MS : SLOWED_HEAD_START_MS);
     if (frames > 0) return waiting.extend(frames);
     const frame = soonest();
     silence(frame);

@@ -3,7 +3,7 @@ import { createVoice } from './voice.js';
 
 const BLOCK_FRAMES = 4096;
 // Slowed sound costs far more to render, and one block must fit in a slice.
-const SLOWED_BLOCK_FRAMES = 2048;
+export const SLOWED_BLOCK_FRAMES = 2048;
 const RENDER_QUANTUM = 128;
 // Slowed sound cannot skip ahead, so it stops chasing the music and starts where it has got to.
 const LONGEST_CHASE_MS = 400;

@@ -13,9 +13,8 @@ function maxima(values, span, count) {
   return Array.from({ length: count }, (_, point) => {
     const from = Math.floor((point * span) / count);
     const to = Math.min(values.length, Math.ceil(((point + 1) * span) / count));
-    let peak = 0;
-    for (let i = from; i < to; i++) if (values[i] > peak) peak = values[i];
-    return peak;
+    // An interpreter runs this many times faster than a loop or a spread.
+    return from < to ? Math.max.apply(null, values.slice(from, to)) : 0;
   });
 }
 
