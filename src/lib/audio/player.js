@@ -47,7 +47,6 @@ export function createPlayer(line, settledUntil) {
   }
 
   function advanceWaiting() {
-    if (waiting.prepare()) return;
     waiting.skipTo(soonest());
     const frames = shortfall(waiting, waiting.program.speed === 1 ? HEAD_START_MS : SLOWED_HEAD_START_MS);
     if (frames > 0) return waiting.extend(frames);

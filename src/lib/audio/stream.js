@@ -2,7 +2,7 @@ import { msToFrames } from '../dsp/frames.js';
 import { createVoice } from './voice.js';
 
 const BLOCK_FRAMES = 4096;
-// Slowed sound costs far more to render, and one block must fit in a slice.
+// Slowed sound costs far more to render, so a smaller block lets it start sooner.
 export const SLOWED_BLOCK_FRAMES = 2048;
 const RENDER_QUANTUM = 128;
 // Slowed sound cannot skip ahead, so it stops chasing the music and starts where it has got to.
@@ -15,8 +15,8 @@ const LONGEST_CHASE_MS = 400;
 export function createStream({ output, clock }, program, entry) {
   const isSlowed = program.speed !== 1;
   const longestChase = isSlowed ? msToFrames(LONGEST_CHASE_MS, output.context.sampleRate) : Infinity;
-  const preparation = program.sound.prepare?.(entry.position);
   const unplayed = [];
+  let preparation = program.sound.prepare?.(entry.position);
   let cursor = entry.position;
   let origin = null;
   let voice = null;
@@ -37,9 +37,6 @@ export function createStream({ output, clock }, program, entry) {
     program,
     positionAt,
 
-    /** Does one step of warming up, and says whether there was any left to do. */
-    prepare: () => preparation?.next().done === false,
-
     framesReadyAfter: (frame) => cursor - positionAt(frame),
 
     /** Full speed can be read from anywhere, so what a stall made late is never rendered. */
@@ -47,9 +44,14 @@ export function createStream({ output, clock }, program, entry) {
       if (!isSlowed) cursor = Math.max(cursor, positionAt(frame));
     },
 
-    /** Renders one more block of at most `frames`. False means that it came too late. */
+    /** Renders one more block of at most `frames`, or a step towards it. False means that it came too late. */
     extend(frames) {
-      const samples = new Float32Array(Math.min(frames, isSlowed ? SLOWED_BLOCK_FRAMES : BLOCK_FRAMES));
+      const count = Math.min(frames, isSlowed ? SLOWED_BLOCK_FRAMES : BLOCK_FRAMES);
+      preparation ??= program.sound.prepare?.(cursor + count - 1);
+      if (preparation?.next().done === false) return true;
+      preparation = null;
+
+      const samples = new Float32Array(count);
       const position = cursor;
       program.sound.read(samples, position);
       cursor += samples.length;
