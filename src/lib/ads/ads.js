@@ -7,7 +7,7 @@ const isCountry = (region) => /^[A-Z]{2}$/.test(region) && region !== 'ZZ';
 
 export const mayShowAds = ({ required, status }, premium) => !premium && (!required || status === 'granted');
 
-/** The spec's `Ads`. `ask()` shows the consent sheet, and `fetchBanner()` resolves to `{ Banner }`. */
+/** Consent and the banner. `ask()` shows the consent sheet, and `fetchBanner()` resolves to `{ Banner }`. */
 export function createAds({ getConsent, setConsent, isPremium, ask, fetchBanner }) {
   return {
     requestConsent(region) {

@@ -1,4 +1,4 @@
-// The spec's LoopSession, and what can be read off it. docs/formats.md lists the fields.
+// A loop session, and what can be read off it. docs/formats.md lists the fields.
 
 import { DEFAULT_BPM, MAX_LAYERS } from '../../constants/limits.js';
 import { framesToMs } from '../dsp/frames.js';
