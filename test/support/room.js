@@ -1,4 +1,4 @@
-import { circleOf, eachArc } from '../../src/lib/dsp/circle.js';
+import { circleOf, writeAround } from '../../src/lib/dsp/circle.js';
 import { msToFrames } from '../../src/lib/dsp/frames.js';
 import { readCircle } from './signals.js';
 
@@ -23,9 +23,7 @@ export function createRoom(rate, roundTripMs) {
 
     /** Takes the speaker's next samples and returns the microphone's for the same frames. */
     exchange(output) {
-      eachArc(air.length, frame, output.length, (start, end, done) =>
-        air.set(output.subarray(done, done + end - start), start),
-      );
+      writeAround(air, output, frame);
       const input = bleed
         ? readCircle(circleOf(air), frame - msToFrames(roundTripMs, rate), output.length).map(
             (s) => s * bleed,

@@ -1,4 +1,4 @@
-import { circleOf, eachArc } from '../dsp/circle.js';
+import { circleOf, writeAround } from '../dsp/circle.js';
 import { fadeFrames } from '../dsp/fade.js';
 import { clamp, msToFrames } from '../dsp/frames.js';
 import { FULL_SCALE, toPcm } from '../dsp/pcm.js';
@@ -17,9 +17,7 @@ export async function openCapture(output, clock) {
   let end = 0;
 
   function write(pcm) {
-    eachArc(ring.length, end, pcm.length, (from, to, done) =>
-      ring.set(pcm.subarray(done, done + to - from), from),
-    );
+    writeAround(ring, pcm, end);
     end += pcm.length;
   }
 

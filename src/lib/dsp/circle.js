@@ -13,6 +13,13 @@ export function eachArc(length, from, count, visit) {
   }
 }
 
+/** Writes `samples` into `ring` from any whole frame, wrapping at its end. */
+export function writeAround(ring, samples, from) {
+  eachArc(ring.length, from, samples.length, (start, end, done) =>
+    ring.set(samples.subarray(done, done + end - start), start),
+  );
+}
+
 export function circleOf(samples) {
   return {
     length: samples.length,

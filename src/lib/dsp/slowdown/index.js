@@ -1,6 +1,6 @@
 // The pitch-preserving slowdown. docs/slowdown.md describes its stages.
 
-import { circleOf, eachArc } from '../circle.js';
+import { circleOf, writeAround } from '../circle.js';
 import { msToFrames } from '../frames.js';
 import { scanPicksFrom } from './picks.js';
 import { renderSpan } from './span.js';
@@ -56,9 +56,7 @@ export function slowDown(circle, { sampleRate, speed }) {
       if (!canReach(frame)) run = yield* startRun(frame);
       if (frame < run.end) return;
       const piece = run.pieces.next().value;
-      eachArc(capacity, run.end, piece.length, (start, end, done) =>
-        kept.set(piece.subarray(done, done + end - start), start),
-      );
+      writeAround(kept, piece, run.end);
       run.end += piece.length;
       yield;
     }
