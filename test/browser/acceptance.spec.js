@@ -88,10 +88,11 @@ test('6. 0.5x doubles the lap at the same pitch, and refuses an overdub', async 
   await app.byId('speed').click();
   await app.byId('speed').click();
   await expect(app.byId('speed')).toHaveText('0.5x');
-  await app.listen(1);
+  // The rest of the lap in which the speed changed is rendered apart, so the period is read after it.
+  const { lengthFrames, lengthMs } = await app.storedSession();
+  await app.listen(1 + (2 * lengthMs) / 1000);
 
   const notes = await hearNotes(app, 7);
-  const { lengthFrames } = await app.storedSession();
   expect(Math.abs(notes[2].frame - notes[0].frame - 2 * lengthFrames)).toBeLessThanOrEqual(1);
   expect(new Set(notes.map(({ hz }) => nearestNote(hz)))).toEqual(new Set(SCALE_HZ.slice(0, 2)));
 
